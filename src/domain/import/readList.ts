@@ -1,0 +1,48 @@
+import type { ImportChoices, ImportNote, ImportPreview } from '../../types/files';
+import { fromLines, splitLines } from '../lines';
+import { offerFirstColumn, offerSplit } from './cells';
+import { fitToStore } from './fit';
+import { offerTidy } from './tidy';
+
+/** Part of the file format: in a file with this comment, every choice starts off. */
+export const AS_WRITTEN = '# Aislewalk: keep every line as written';
+
+// In the order that they apply.
+const OFFERS = [
+    ['firstColumn', offerFirstColumn],
+    ['tidy', offerTidy],
+    ['split', offerSplit],
+] as const;
+
+/** What importing `text` would save, and everything that the user should know first. */
+export const readList = (text: string, chosen: Partial<ImportChoices> = {}): ImportPreview => {
+    const all = splitLines(text);
+    const written = all.filter(line => line !== AS_WRITTEN);
+    const mayGuess = written.length === all.length;
+
+    const choices: ImportChoices = { tidy: false, split: false, firstColumn: false };
+    const offered: ImportPreview['offered'] = [];
+    const notes: ImportNote[] = [];
+    let lines = written;
+    for (const [choice, offerFor] of OFFERS) {
+        // Judged on the file as written, so that one switch never hides or flips another.
+        const forFile = offerFor(written);
+        choices[choice] = chosen[choice] ?? (mayGuess && forFile?.startsOn === true);
+        if (!forFile) continue;
+        offered.push(choice);
+        const offer = lines === written ? forFile : offerFor(lines);
+        if (!offer) continue;
+        const result = choices[choice] ? offer.accept() : { lines, notes: offer.notesIfDeclined };
+        lines = result.lines;
+        notes.push(...result.notes);
+    }
+
+    const fitted = fitToStore(lines);
+    notes.push(...fitted.notes);
+    return {
+        list: fromLines(fitted.lines),
+        choices,
+        offered,
+        notes: ['warning', 'info'].flatMap(level => notes.filter(note => note.level === level)),
+    };
+};
