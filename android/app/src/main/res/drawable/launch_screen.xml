@@ -1,0 +1,9 @@
+<?xml version="1.0" encoding="utf-8"?>
+<layer-list xmlns:android="http://schemas.android.com/apk/res/android" android:opacity="opaque">
+    <item android:drawable="@drawable/brand_gradient" />
+    <item
+        android:width="288dp"
+        android:height="288dp"
+        android:drawable="@drawable/brand_mark"
+        android:gravity="center" />
+</layer-list>
