@@ -27,15 +27,18 @@ const refusal = (reason: FileRefusal, { extension, maxBytes }: OpenRequest): str
 
 const were = (count: number, noun: string) => counted(count, `${noun} was`, `${noun}s were`);
 const linesHave = (count: number) => counted(count, 'line has', 'lines have');
+const keptWithout = (what: string, count: number) =>
+    `${counted(count, 'line')} with no ${what} ${count === 1 ? 'became an item' : 'became items'}`;
 
 const notes: Record<ImportNoteKind, (count: number) => string> = {
     overLimit: count =>
-        `A store holds the first ${figure(MAX_ITEMS)} items, so ${were(count, 'item')} left out`,
+        `A store holds ${figure(MAX_ITEMS)} items, so ${were(count, 'item')} left out`,
     cut: count => `${were(count, 'line')} cut to ${MAX_LINE_LENGTH} characters`,
     emptyAisles: count => `${were(count, 'empty aisle')} left out`,
     columnsDropped: count =>
         `${linesHave(count)} tab-separated columns. All but the first were left out`,
-    columnsKept: count => `${linesHave(count)} tab-separated columns, kept together`,
+    columnsKept: count => `${linesHave(count)} tab-separated columns`,
+    outsideTable: count => keptWithout('columns', count),
     split: count => `${were(count, 'line')} split into items at commas, semicolons or tabs`,
     notSplit: count =>
         `${counted(count, 'line')} may hold several items between commas, semicolons or tabs`,
@@ -44,12 +47,7 @@ const notes: Record<ImportNoteKind, (count: number) => string> = {
         counted(count, 'line became an aisle heading', 'lines became aisle headings'),
     rules: count =>
         `${counted(count, 'divider or empty bullet was', 'dividers or empty bullets were')} dropped`,
-    unmarked: count =>
-        counted(
-            count,
-            'line with no bullet was kept as an item',
-            'lines with no bullet were kept as items',
-        ),
+    unmarked: count => keptWithout('bullet', count),
     notTidied: count =>
         `${counted(count, 'bullet, heading or divider was', 'bullets, headings or dividers were')} kept as written`,
     comments: count => `${were(count, 'comment line')} ignored`,

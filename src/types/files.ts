@@ -41,6 +41,7 @@ export type ImportNoteKind =
     | 'emptyAisles'
     | 'columnsDropped'
     | 'columnsKept'
+    | 'outsideTable'
     | 'split'
     | 'notSplit'
     | 'markers'

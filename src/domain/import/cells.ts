@@ -78,14 +78,17 @@ export const offerFirstColumn = (lines: readonly string[]): Offer | null => {
     if (rows.length === 0) return null;
     // A first column of quantities, or of a few aisles over and over, does not hold the items.
     const names = new Set(rows.map(firstCell).filter(cell => NOT_A_FIGURE.test(cell)));
+    const others = lines.filter(line => isItem(line) && !hasColumns(line));
+    const isTable = rows.length > 1 && 2 * names.size > rows.length + others.length;
     return {
-        startsOn: rows.length > 1 && 2 * names.size > lines.filter(isItem).length,
+        startsOn: isTable,
         notesIfDeclined: noteOn('columnsKept', rows),
         accept: () => ({
-            lines: lines
-                .map(line => (hasColumns(line) ? firstCell(line) : line))
-                .filter(line => line !== ''),
-            notes: noteOn('columnsDropped', rows.map(otherCells)),
+            lines: lines.map(line => (hasColumns(line) ? firstCell(line) : line)),
+            notes: [
+                ...noteOn('columnsDropped', rows.map(otherCells)),
+                ...noteOn('outsideTable', isTable ? others : []),
+            ],
         }),
     };
 };

@@ -1,5 +1,5 @@
 import { MAX_ITEMS } from '../limits';
-import { cutLine, isItem, kindOf, splitLines } from '../lines';
+import { cutLine, isItem, kindOf } from '../lines';
 import { itemKey } from '../text';
 import { noteOn, type NotedLines } from './notes';
 
@@ -30,8 +30,7 @@ export const fitToStore = (lines: readonly string[]): NotedLines => {
     const isCrowded = within.length - Math.min(count, MAX_ITEMS) > MAX_HEADINGS;
     const isKept = (line: string, index: number) =>
         !isCrowded || isItem(line) || isItem(within[index + 1] ?? line);
-    // What followed a marker or a quote has not yet been through the line rules as a line.
-    const whole = splitLines(within.filter(isKept).join('\n'));
+    const whole = within.filter(isKept);
     const kept = whole.map(cutLine);
     const emptyAisles = within.filter((line, index) => !isKept(line, index));
     const tooLong = whole.filter((line, index) => line !== kept[index]);

@@ -32,9 +32,10 @@ export const readList = (text: string, chosen: Partial<ImportChoices> = {}): Imp
         offered.push(choice);
         const offer = lines === written ? forFile : offerFor(lines);
         if (!offer) continue;
-        const result = choices[choice] ? offer.accept() : { lines, notes: offer.notesIfDeclined };
-        lines = result.lines;
-        notes.push(...result.notes);
+        const accepted = choices[choice] ? offer.accept() : null;
+        // What is left of a line may be blank, or start with a character that no line may.
+        if (accepted) lines = splitLines(accepted.lines.join('\n'));
+        notes.push(...(accepted?.notes ?? offer.notesIfDeclined));
     }
 
     const fitted = fitToStore(lines);
