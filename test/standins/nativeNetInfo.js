@@ -1,6 +1,9 @@
 // The native side of NetInfo. Importing this file installs it, so import it before the library.
 import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
 
+// Should the library's probe ever be switched back on, it must not reach a real host from a test.
+global.fetch = jest.fn(async () => ({ status: 204 }));
+
 let link = { type: 'wifi', isValidated: true };
 
 const currentState = () => ({

@@ -3,7 +3,6 @@ afterEach(() => jest.clearAllTimers());
 
 const load = os => {
     jest.resetModules();
-    global.fetch = jest.fn(async () => ({ status: 204 }));
     require('react-native').Platform.OS = os;
     return require('../standins/nativeNetInfo').network;
 };

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { STOP_GRACE_MS } from '../../src/domain/dictation';
 import { pass } from '../standins/dictationScreen';
 import { network } from '../standins/nativeNetInfo';
 import { voice } from '../standins/nativeVoice';
@@ -88,6 +89,7 @@ test.each(['android', 'ios'])('a walk on %s saves each phrase once, in order', a
             }
         }
         screen.stop();
+        await pass(screen.view.phase === 'stopping' ? STOP_GRACE_MS : 0);
         await expectNothingRunning(screen);
         expect(screen.lines).toEqual(walk.map(({ text }) => text));
         expect(screen.cues.filter(cue => cue === 'saved')).toHaveLength(PHRASES);
