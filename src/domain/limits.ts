@@ -10,5 +10,5 @@ export const MAX_NAME_LENGTH = 30;
 export const MAX_COMMENT_LENGTH = 120;
 
 export const MEGABYTE = 1024 * 1024;
-export const MAX_LIST_FILE_BYTES = MEGABYTE;
+export const MAX_LIST_FILE_BYTES = 1 * MEGABYTE;
 export const MAX_BACKUP_FILE_BYTES = 16 * MEGABYTE;

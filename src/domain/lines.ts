@@ -50,8 +50,8 @@ export const splitLines = (text: string): string[] =>
 
 export const cutLine = (line: string) => cutTo(line, MAX_LINE_LENGTH).trim();
 
-/** A spoken phrase or a typed name as one line; empty when it holds nothing. */
-export const asOneLine = (text: string) => cutLine(splitLines(text).join(' '));
+/** A spoken phrase or a typed name as one uncut line; empty when it holds nothing. */
+export const asOneLine = (text: string) => splitLines(text).join(' ');
 
 export const fromLines = (lines: readonly string[]): StoreList => {
     const list: StoreList = { itemOrder: [], hashLines: [] };

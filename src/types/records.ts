@@ -55,6 +55,7 @@ export type VersionReason = 'edit' | 'import' | 'reset' | 'clear' | 'copy' | 're
 export interface Version {
     savedAt: string;
     reason: VersionReason;
+    storeName: string;
     text: string;
 }
 
@@ -93,7 +94,6 @@ interface RecordsOfStore {
 }
 
 export type RecordKind = keyof RecordsOfStore;
-export type RecordOf<Kind extends RecordKind> = RecordsOfStore[Kind];
 
 /** Everything saved, by storage key. */
 export type Records = { app: AppRecord } & {

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { exportText } from '../../src/domain/import/exportText';
 import { AS_WRITTEN, readList } from '../../src/domain/import/readList';
-import { asOneLine, kindOf, parseText, toLines, toText } from '../../src/domain/lines';
+import { asOneLine, cutLine, kindOf, parseText, toLines, toText } from '../../src/domain/lines';
 import { itemKey, lengthOf } from '../../src/domain/text';
 
 const PIECES = [
@@ -45,8 +45,8 @@ describe('the line rules', () => {
 
     test.each(['👩🏽‍🌾', '🇵🇹', '1️⃣', 'q\u0301', 'कि'])('a cut never splits %s', character => {
         const fits = 'a'.repeat(60 - lengthOf(character));
-        expect(asOneLine(`${fits}${character}z`)).toBe(fits + character);
-        expect(asOneLine(`a${fits}${character}`)).toBe(`a${fits}`);
+        expect(cutLine(`${fits}${character}z`)).toBe(fits + character);
+        expect(cutLine(`a${fits}${character}`)).toBe(`a${fits}`);
     });
 
     test('cut lines and items past the limit are counted', () => {
@@ -82,7 +82,7 @@ describe('the line rules', () => {
     });
 
     test('a phrase is saved as the one line that it was made into', () => {
-        holds(anyText.map(asOneLine), text => {
+        holds(anyText.map(asOneLine).map(cutLine), text => {
             expect(toLines(parseText(text).list)).toEqual(text === '' ? [] : [text]);
         });
     });

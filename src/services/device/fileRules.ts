@@ -1,4 +1,4 @@
-import { asOneLine } from '../../domain/lines';
+import { asOneLine, cutLine } from '../../domain/lines';
 import type { FileExtension, FileRefusal, OpenRequest, OpenResult } from '../../types/files';
 
 export const MIME_TYPES: Record<FileExtension, string> = {
@@ -13,7 +13,7 @@ const UNSAFE_IN_NAME = /[\s/\\:*?"<>|#%]+/g;
 const OUTER_DOTS = /^[. ]+|[. ]+$/g;
 
 export const safeFileName = (name: string, extension: FileExtension) => {
-    const stem = asOneLine(name).replace(UNSAFE_IN_NAME, ' ').replace(OUTER_DOTS, '');
+    const stem = cutLine(asOneLine(name)).replace(UNSAFE_IN_NAME, ' ').replace(OUTER_DOTS, '');
     return `${stem || 'Aislewalk'}.${extension}`;
 };
 
