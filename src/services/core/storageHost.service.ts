@@ -1,0 +1,6 @@
+import type { StorageHost } from '../../types/storage';
+
+export const storageHost: StorageHost = {
+    assertDurable: () => {},
+    onOutsideChange: () => () => {},
+};

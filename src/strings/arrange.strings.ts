@@ -1,0 +1,26 @@
+import { counted } from './count.strings';
+
+export const arrangeStrings = {
+    search: 'Find an item',
+    drag: (name: string) => `Drag ${name}`,
+    fold: (aisle: string) => `Fold ${aisle}`,
+    unfold: (aisle: string) => `Unfold ${aisle}`,
+    foldAll: 'Fold all',
+    unfoldAll: 'Unfold all',
+    rename: 'Rename',
+    renameTitle: (name: string) => `Rename ${name}`,
+    itemName: 'Item name',
+    aisleName: 'Aisle name',
+    addAisle: 'Add aisle',
+    next: 'Next',
+    aisleStart: (aisle: string) => `Where does ${aisle} start?`,
+    aisleAdded: (aisle: string) => `Added ${aisle}`,
+    removeAisle: 'Remove aisle',
+    removeAisleDetail: 'Its items stay where they are',
+    reverse: 'Reverse route',
+    reversed: 'The route now starts at the other entrance',
+    undo: 'Undo change',
+    undone: 'Change undone',
+    removeItems: (count: number) => `Remove ${counted(count, 'item')}`,
+    chooseNone: 'Deselect all',
+};
