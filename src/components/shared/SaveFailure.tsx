@@ -1,0 +1,21 @@
+import { StyleSheet, View } from 'react-native';
+import { save, useStorageHealth } from '../../store/records.store';
+import { commonStrings } from '../../strings/common.strings';
+import { recoveryStrings } from '../../strings/recovery.strings';
+import { space } from '../../theme/spacing';
+import { Note } from './Note';
+
+export const SaveFailure = () =>
+    useStorageHealth(health => health.unsaved) && (
+        <View style={styles.margin}>
+            <Note
+                tone="error"
+                text={recoveryStrings.saveFailed}
+                action={{ label: commonStrings.tryAgain, onPress: save }}
+            />
+        </View>
+    );
+
+const styles = StyleSheet.create({
+    margin: { padding: space.xs },
+});

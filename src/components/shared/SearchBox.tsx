@@ -1,0 +1,56 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import type { Ref } from 'react';
+import { View, type TextInput } from 'react-native';
+import { commonStrings } from '../../strings/common.strings';
+import { radius, size, space } from '../../theme/spacing';
+import { themed, usePalette } from '../../theme/themed';
+import { BAR_TEXT_SCALE } from '../../theme/typography';
+import { IconButton } from './IconButton';
+import { Input } from './Input';
+
+interface SearchBoxProps {
+    label: string;
+    placeholder: string;
+    value: string;
+    onChangeText: (text: string) => void;
+    onHeader?: boolean;
+    ref?: Ref<TextInput>;
+}
+
+export const SearchBox = ({ onHeader, ...field }: SearchBoxProps) => {
+    const styles = useStyles();
+    const colors = usePalette();
+    return (
+        <View style={styles.box}>
+            <Input
+                {...field}
+                autoCapitalize="none"
+                autoCorrect={false}
+                returnKeyType="search"
+                maxFontSizeMultiplier={BAR_TEXT_SCALE}
+                style={[styles.input, onHeader && styles.onHeader]}
+            />
+            <View style={styles.lens}>
+                <Search size={20} color={colors.muted} />
+            </View>
+            {field.value !== '' && (
+                <View style={styles.clear}>
+                    <IconButton
+                        icon={X}
+                        label={commonStrings.clearText}
+                        onPress={() => field.onChangeText('')}
+                    />
+                </View>
+            )}
+        </View>
+    );
+};
+
+const useStyles = themed(colors => ({
+    box: { justifyContent: 'center' },
+    input: { paddingHorizontal: size.touch, borderRadius: radius.card },
+    onHeader: { borderColor: colors.surface, outlineColor: colors.white },
+    lens: { position: 'absolute', left: space.md, pointerEvents: 'none' },
+    clear: { position: 'absolute', right: 0 },
+}));

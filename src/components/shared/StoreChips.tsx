@@ -1,0 +1,128 @@
+import { useEffect, useRef } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { STORE_IDS } from '../../domain/limits';
+import { hapticsService } from '../../services/device/haptics.service';
+import { useRecords } from '../../store/records.store';
+import { useSelectedCount } from '../../store/selections.store';
+import { useSetting } from '../../store/settings.store';
+import { commonStrings } from '../../strings/common.strings';
+import { radius, space } from '../../theme/spacing';
+import { themed } from '../../theme/themed';
+import type { StoreId } from '../../types/records';
+import { AppText } from './AppText';
+import { Tappable } from './Tappable';
+
+interface StoreChipsProps {
+    onChoose: (id: StoreId) => void;
+    /** On Main's orange header, where each chip also counts its store's selections. */
+    onHeader?: boolean;
+}
+
+interface StoreChipProps extends StoreChipsProps {
+    id: StoreId;
+    active: boolean;
+}
+
+const Count = ({ id }: { id: StoreId }) => {
+    const styles = useStyles();
+    const count = useSelectedCount(id);
+    return (
+        count > 0 && (
+            <View style={styles.count}>
+                <AppText
+                    aria-label={commonStrings.selected(count)}
+                    role="img"
+                    size="caption"
+                    color="white"
+                    bold
+                    inBar
+                >
+                    {count}
+                </AppText>
+            </View>
+        )
+    );
+};
+
+const StoreChip = ({ id, active, onChoose, onHeader }: StoreChipProps) => {
+    const styles = useStyles();
+    const name = useRecords(state => state[`store:${id}`].name);
+    const looks = onHeader
+        ? ([styles.onHeader, 'white', styles.activeOnHeader, 'accentOnWhite'] as const)
+        : ([styles.onBar, 'text', styles.activeOnBar, 'white'] as const);
+    const [fill, ink, activeFill, activeInk] = looks;
+    const choose = () => {
+        hapticsService.play('tick');
+        if (!active) onChoose(id);
+    };
+    return (
+        <Tappable label={name} on={active} onPress={choose}>
+            <View style={[styles.chip, active ? activeFill : fill]}>
+                <AppText size="caption" color={active ? activeInk : ink} bold centered inBar>
+                    {name}
+                </AppText>
+            </View>
+        </Tappable>
+    );
+};
+
+/** The four stores by name. Long names scroll sideways, with the active store kept in view. */
+export const StoreChips = (props: StoreChipsProps) => {
+    const styles = useStyles();
+    const activeId = useSetting('activeStoreId');
+    const maxWidth = useWindowDimensions().width - 2 * space.xl;
+    const scroller = useRef<ScrollView>(null);
+    const starts = useRef(new Map<StoreId, number>()).current;
+    const reveal = () =>
+        scroller.current?.scrollTo({ x: (starts.get(activeId) ?? 0) - space.xl, animated: false });
+    useEffect(reveal, [activeId, starts]);
+    return (
+        <ScrollView
+            ref={scroller}
+            horizontal
+            role="group"
+            aria-label={commonStrings.stores}
+            showsHorizontalScrollIndicator={false}
+            keyboardShouldPersistTaps="handled"
+            style={styles.scroller}
+            contentContainerStyle={styles.row}
+        >
+            {STORE_IDS.map(id => (
+                <View
+                    key={id}
+                    style={[styles.slot, { maxWidth }]}
+                    onLayout={event => {
+                        starts.set(id, event.nativeEvent.layout.x);
+                        if (id === activeId) reveal();
+                    }}
+                >
+                    <StoreChip {...props} id={id} active={id === activeId} />
+                    {props.onHeader && <Count id={id} />}
+                </View>
+            ))}
+        </ScrollView>
+    );
+};
+
+const useStyles = themed(colors => ({
+    scroller: { flexGrow: 0 },
+    row: { flexGrow: 1, gap: 6, paddingHorizontal: space.md, paddingTop: space.xxs },
+    slot: { flexGrow: 1, justifyContent: 'center' },
+    chip: { paddingHorizontal: 10, paddingVertical: 10, borderRadius: radius.chip },
+    onBar: { backgroundColor: colors.quiet },
+    activeOnBar: { backgroundColor: colors.fill },
+    onHeader: { backgroundColor: colors.headerChip },
+    activeOnHeader: { backgroundColor: colors.white },
+    count: {
+        position: 'absolute',
+        top: -3,
+        right: -2,
+        minWidth: 22,
+        alignItems: 'center',
+        paddingHorizontal: 5,
+        paddingVertical: 3,
+        borderRadius: radius.full,
+        backgroundColor: colors.ink,
+        pointerEvents: 'none',
+    },
+}));
