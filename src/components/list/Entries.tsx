@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { useListRows, type ListRow } from '../../hooks/useListRows';
+import { useSelectedCount } from '../../store/selections.store';
+import { changeSettings, useSetting } from '../../store/settings.store';
+import { listStrings } from '../../strings/list.strings';
+import { space } from '../../theme/spacing';
+import type { Store } from '../../types/records';
+import { EmptyState } from '../shared/EmptyState';
+import { LongList } from '../shared/LongList';
+import { SectionTitle } from '../shared/SectionTitle';
+import { TOAST_ROOM } from '../shared/ToastHost';
+import { EntryRow } from './EntryRow';
+
+const SHOW_PICKED = {
+    label: listStrings.showPicked,
+    onPress: () => changeSettings({ hidePicked: false }),
+};
+
+const kindOf = (row: ListRow) => row.kind;
+
+export const Entries = memo(({ store }: { store: Store }) => {
+    const navigation = useNavigation();
+    const view = useSetting('listView');
+    const total = useSelectedCount(store.id);
+    const rows = useListRows(store);
+
+    if (total === 0) {
+        const action = { label: listStrings.emptyAction, onPress: () => navigation.goBack() };
+        return <EmptyState icon={ShoppingBasket} title={listStrings.empty} action={action} />;
+    }
+    if (rows.length === 0) {
+        return <EmptyState icon={CheckCheck} title={listStrings.allPicked} action={SHOW_PICKED} />;
+    }
+    return (
+        <LongList
+            key={view}
+            data={rows}
+            getItemType={kindOf}
+            contentContainerStyle={[styles.content, rows[0]?.kind === 'entry' && styles.untitled]}
+            renderItem={({ item: row }) =>
+                row.kind === 'aisle' ? (
+                    <SectionTitle text={row.title} spaced />
+                ) : (
+                    <EntryRow storeId={store.id} {...row} />
+                )
+            }
+        />
+    );
+});
+
+const styles = StyleSheet.create({
+    content: { paddingHorizontal: space.md, paddingBottom: TOAST_ROOM },
+    untitled: { paddingTop: space.md },
+});

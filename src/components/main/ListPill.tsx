@@ -1,0 +1,76 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useEffect, useRef } from 'react';
+import { View } from 'react-native';
+import Animated, {
+    useAnimatedStyle,
+    useSharedValue,
+    withSequence,
+    withTiming,
+} from 'react-native-reanimated';
+import { useSelectedCount } from '../../store/selections.store';
+import { useSetting } from '../../store/settings.store';
+import { commonStrings } from '../../strings/common.strings';
+import { mainStrings } from '../../strings/main.strings';
+import { motion } from '../../theme/motion';
+import { radius, shadow, size, space } from '../../theme/spacing';
+import { themed, usePalette } from '../../theme/themed';
+import { AppText } from '../shared/AppText';
+import { Springy } from '../shared/Springy';
+
+const PulsingCount = () => {
+    const count = useSelectedCount(useSetting('activeStoreId'));
+    const shown = useRef(count);
+    const scale = useSharedValue(1);
+    const pulse = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+    useEffect(() => {
+        if (shown.current === count) return;
+        shown.current = count;
+        scale.set(withSequence(withTiming(1.2, motion.beat), withTiming(1, motion.beat)));
+    }, [count, scale]);
+    return (
+        <Animated.View style={pulse}>
+            <AppText size="caption" color="white" inBar>
+                {commonStrings.items(count)}
+            </AppText>
+        </Animated.View>
+    );
+};
+
+export const ListPill = ({ onPress }: { onPress: () => void }) => {
+    const styles = useStyles();
+    return (
+        <Springy
+            label={mainStrings.list}
+            onPress={onPress}
+            frameStyle={styles.frame}
+            style={styles.pill}
+        >
+            <View style={styles.words}>
+                <AppText color="white" bold inBar>
+                    {mainStrings.list}
+                </AppText>
+                <PulsingCount />
+            </View>
+            <View style={styles.arrow}>
+                <ChevronRight size={20} strokeWidth={3} color={usePalette().white} />
+            </View>
+        </Springy>
+    );
+};
+
+const useStyles = themed(colors => ({
+    frame: { flex: 1, justifyContent: 'center' },
+    pill: {
+        minHeight: size.bar,
+        flexDirection: 'row',
+        alignItems: 'center',
+        paddingLeft: 20,
+        paddingRight: 10,
+        paddingVertical: space.xxs,
+        borderRadius: size.bar / 2,
+        backgroundColor: colors.go,
+        boxShadow: shadow.cast(colors.go),
+    },
+    words: { flex: 1, alignItems: 'flex-start' },
+    arrow: { padding: space.xs, borderRadius: radius.full, backgroundColor: colors.goDeep },
+}));

@@ -1,0 +1,51 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import type { StackSetup } from '../types/navigation';
+
+// React.lazy would hold each screen back for the 300 ms that Suspense shows a fallback at least.
+const onDemand = (load: () => Promise<ComponentType>) => {
+    let Loaded: ComponentType | undefined;
+    const Screen = () => {
+        const [, setReady] = useState(Loaded !== undefined);
+        useEffect(() => {
+            load().then(
+                component => {
+                    Loaded = component;
+                    setReady(true);
+                },
+                (error: unknown) =>
+                    setReady(() => {
+                        throw error;
+                    }),
+            );
+        }, []);
+        return Loaded && <Loaded />;
+    };
+    return () => Screen;
+};
+
+const Layer = ({ children }: { children: ReactNode }) => (
+    <View style={[styles.layer, !useIsFocused() && styles.covered]}>{children}</View>
+);
+
+export const stackSetup: StackSetup = {
+    // An opaque screen would take those below out of the layout, where a list measures no height
+    // and loses its place. So they stay laid out, and are only made invisible.
+    presentation: 'transparentModal',
+    screenLayout: ({ children }) => <Layer>{children}</Layer>,
+    screens: {
+        List: onDemand(async () => (await import('../screens/List/ListScreen')).ListScreen),
+        Trips: onDemand(async () => (await import('../screens/Trips/TripsScreen')).TripsScreen),
+        Setup: onDemand(async () => (await import('../screens/Setup/SetupScreen')).SetupScreen),
+        Settings: onDemand(
+            async () => (await import('../screens/Settings/SettingsScreen')).SettingsScreen,
+        ),
+        About: onDemand(async () => (await import('../screens/Settings/AboutScreen')).AboutScreen),
+    },
+};
+
+const styles = StyleSheet.create({
+    layer: { flex: 1 },
+    covered: { visibility: 'hidden' } as ViewStyle,
+});
