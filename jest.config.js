@@ -11,6 +11,7 @@ module.exports = {
     preset: '@react-native/jest-preset',
     resolver: 'react-native-reanimated/jest/resolver.js',
     testMatch: ['<rootDir>/test/**/*.test.js'],
+    transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [`node_modules/(?!${untranspiled.join('|')})`],
     moduleNameMapper: {
         '^lucide-react-native/icons/(.*)$':
