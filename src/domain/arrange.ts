@@ -57,6 +57,8 @@ const aisleNumber = (lines: Lines, index: number) => {
 export const moveAisle = (lines: Lines, index: number, after: number): string[] => {
     const from = aisleNumber(lines, index);
     const to = aisleNumber(lines, after);
+    // A comment above every aisle belongs to none.
+    if (from === -1 || from === to) return [...lines];
     return withEveryItemInAnAisle(lines, aisles => {
         const moving = aisles.splice(from, 1);
         aisles.splice(to < from ? to + 1 : to, 0, ...moving);
