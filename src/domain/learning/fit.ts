@@ -1,69 +1,69 @@
 import { holds, type Block } from './layout';
-import { countBelow, routeThrough, stopsBetween, type Stop } from './route';
+import { isStray, pointsFor, sight } from './points';
+import { countBelow, routeThrough, type Stop } from './route';
 import type { Walk } from './walks';
 
-const SWAP_COST = 1;
-const STRAY_COST = 3;
-
-/** The tick by which a trip supports a move. */
+/** A trip that supports a move, and the stray ticks by which it does. */
 export interface Witness {
     walk: Walk;
+    stops: Stop[];
+    /** The turn of the first of those ticks. */
     turn: number;
 }
 
-/** The gaps, `first` to `last`, where a block explains the recent trips best. */
-export interface Fit {
-    first: number;
-    last: number;
+interface Score {
     points: number;
     /** Newest first. */
     witnesses: Witness[];
 }
 
-// The cost has a ceiling, so a forgotten item counts against no place more than against another.
-const cost = (route: readonly Stop[], stop: Stop, gap: number) => {
-    const distance = stopsBetween(route, stop, gap);
-    return distance > 1 ? STRAY_COST : distance * SWAP_COST;
-};
+/** The gaps, `first` to `last`, where a block explains the recent trips equally well. */
+export interface Fit extends Score {
+    first: number;
+    last: number;
+}
 
-/** How much better `gap` explains a tick than the item's stored place does. */
-export const pointsFor = (route: readonly Stop[], stop: Stop, gap: number) =>
-    cost(route, stop, stop.position) - cost(route, stop, gap);
-
-/** The gaps of a list of `size` items that are at most `slack` stops from a tick. */
-export const gapsNear = (route: readonly Stop[], stop: Stop, size: number, slack: number) => {
-    const passed = countBelow(route, 'turn', stop.turn);
-    const first = (route[passed - 1 - slack]?.position ?? -1) + 1;
-    const last = route[passed + slack]?.position ?? size;
-    return Array.from({ length: last - first + 1 }, (_, index) => first + index);
-};
+/** A block cannot be its own landmark. */
+const routeWithout = ({ stops, route }: Walk, block: Block) =>
+    countBelow(route, 'position', block.start) === countBelow(route, 'position', block.end)
+        ? route
+        : routeThrough(stops.filter(stop => !holds(block, stop.position)));
 
 /** Scores each gap on the trips, newest first, back to one that favours the stored place. */
-export const fitBlock = (walks: readonly Walk[], block: Block, gaps: readonly number[]) => {
-    const tallies = gaps.map(gap => ({ gap, points: 0, witnesses: [] as Witness[] }));
-    let open = tallies;
+const scoreGaps = (walks: readonly Walk[], block: Block, gaps: readonly number[]) => {
+    const scores = gaps.map((gap): Score & { gap: number } => ({ gap, points: 0, witnesses: [] }));
+    let open = scores;
     for (const walk of walks) {
         if (open.length === 0) break;
-        const own = walk.stops.filter(stop => holds(block, stop.position));
-        if (own.length === 0) continue;
-        // A block cannot be its own landmark.
-        const route = own.some(stop => walk.route.includes(stop))
-            ? routeThrough(walk.stops.filter(stop => !holds(block, stop.position)))
-            : walk.route;
-        open = open.filter(tally => {
-            const each = own.map(stop => pointsFor(route, stop, tally.gap));
-            const points = each.reduce((sum, one) => sum + one);
-            const witness = own[each.findIndex(one => one > 0)];
-            if (points <= 0 || !witness) return points === 0 && walk.tripsBack > 1;
-            tally.points += points;
-            tally.witnesses.push({ walk, turn: witness.turn });
+        const route = routeWithout(walk, block);
+        const sightings = walk.stops
+            .filter(stop => holds(block, stop.position))
+            .map(stop => sight(route, stop));
+        if (sightings.length === 0) continue;
+        open = open.filter(score => {
+            const expected = countBelow(route, 'position', score.gap);
+            const points = sightings.reduce((sum, each) => sum + pointsFor(each, expected), 0);
+            // An older trip may be silent about a gap, but the latest must speak for it.
+            if (points <= 0) return points === 0 && walk.tripsBack > 1;
+            const stops = sightings
+                .filter(each => isStray(each) && pointsFor(each, expected) > 0)
+                .map(({ stop }) => stop);
+            score.points += points;
+            if (stops[0]) score.witnesses.push({ walk, stops, turn: stops[0].turn });
             return true;
         });
     }
+    return scores;
+};
+
+/** The best of `gaps`, which rise, for a block. Nothing when none beats its stored place. */
+export const fitBlock = (walks: readonly Walk[], block: Block, gaps: readonly number[]) => {
     let best: Fit | undefined;
-    tallies.forEach(({ gap, points, witnesses }, index) => {
+    let isLevel = false;
+    for (const { gap, points, witnesses } of scoreGaps(walks, block, gaps)) {
         if (points > (best?.points ?? 0)) best = { first: gap, last: gap, points, witnesses };
-        else if (points === best?.points && tallies[index - 1]?.gap === best.last) best.last = gap;
-    });
+        else if (isLevel && points === best?.points) best.last = gap;
+        isLevel = best?.last === gap;
+    }
     return best;
 };

@@ -1,21 +1,23 @@
-import { fitBlock, gapsNear, type Fit } from './fit';
+import { fitBlock, type Fit } from './fit';
 import { holds, type Aisle, type Block, type Layout } from './layout';
-import { isStray, stopsBetween, type Stop } from './route';
+import { isStray, sight, type Sighting } from './points';
 import { runAround } from './runs';
 import type { Walk } from './walks';
 
 const MIN_TRIPS = 2;
 const MAX_MOVES = 5;
+/** Bounds the work on a huge trip. The furthest strays, which cost most walking, go first. */
+const MAX_STRAYS = 30;
 
 // Forgetting makes ticks late and never early, so a move towards the till needs more.
 const POINTS_NEEDED = {
-    item: { earlier: 5, later: 6 },
+    item: { earlier: 4, later: 6 },
     aisle: { earlier: 6, later: 8 },
     run: { earlier: 6, later: 8 },
 };
 
-// A run is cut to fit the ticks, so it must beat the whole aisle by more than one stray tick.
-const HEAD_START = { item: 1, aisle: 4, run: 0 };
+// A run is cut to fit the ticks, so it must clearly beat the simpler accounts of them.
+const HEAD_START = { item: 2, aisle: 4, run: 0 };
 
 export interface Move extends Block, Fit {
     kind: keyof typeof POINTS_NEEDED;
@@ -32,25 +34,27 @@ const isSupported = (move: Move) => {
     const { kind, points, witnesses, first, start } = move;
     if (witnesses.length < MIN_TRIPS) return false;
     if (points < POINTS_NEEDED[kind][first < start ? 'earlier' : 'later']) return false;
-    if (kind === 'item') return true;
-    const bought = witnesses.flatMap(({ walk }) =>
-        walk.stops.map(stop => stop.position).filter(position => holds(move, position)),
-    );
-    return new Set(bought).size > 1;
+    const moved = witnesses.flatMap(({ stops }) => stops.map(stop => stop.position));
+    return kind === 'item' || new Set(moved).size > 1;
 };
 
 /** The best account of a stray tick: its item moved, or a run around it, or its whole aisle. */
-const explain = (layout: Layout, latest: Walk, stray: Stop, walksFor: WalksFor) => {
-    const aisle = layout.aisles.find(each => holds(each, stray.position));
+const explain = (layout: Layout, latest: Walk, stray: Sighting, walksFor: WalksFor) => {
+    const { position } = stray.stop;
+    const aisle = layout.aisles.find(each => holds(each, position));
     if (!aisle) return [];
     const attempt = (kind: Move['kind'], block: Block, gaps: number[]): Move[] => {
         const fit = fitBlock(walksFor(block), block, gaps);
         return fit ? [{ kind, aisle, start: block.start, end: block.end, ...fit }] : [];
     };
-    const item = { start: stray.position, end: stray.position + 1 };
-    const near = gapsNear(latest.route, stray, layout.names.length, 1);
-    const exact = gapsNear(latest.route, stray, layout.names.length, 0);
-    const run = runAround(walksFor(item), aisle, stray.position, exact[exact.length >> 1] ?? 0);
+    const gapsWithin = (stops: number) => {
+        const first = (latest.route[stray.passed - 1 - stops]?.position ?? -1) + 1;
+        const last = latest.route[stray.passed + stops]?.position ?? layout.names.length;
+        return Array.from({ length: last - first + 1 }, (_, index) => first + index);
+    };
+    const [exact, near] = [gapsWithin(0), gapsWithin(1)];
+    const item = { start: position, end: position + 1 };
+    const run = runAround(walksFor(item), aisle, position, exact[exact.length >> 1] ?? 0);
     const ends = new Set([0, ...layout.aisles.map(each => each.end)]);
     return [
         ...attempt('item', item, near),
@@ -61,12 +65,16 @@ const explain = (layout: Layout, latest: Walk, stray: Stop, walksFor: WalksFor) 
 
 /** The best supported moves that the latest trip points to. No two share an item. */
 export const findMoves = (layout: Layout, latest: Walk, walksFor: WalksFor): Move[] => {
-    const distance = (stop: Stop) => stopsBetween(latest.route, stop, stop.position);
-    const found = latest.stops
-        .filter(stop => isStray(latest.route, stop))
-        .sort((a, b) => distance(b) - distance(a))
-        .slice(0, 30)
-        .flatMap(stray => explain(layout, latest, stray, walksFor));
+    const strays = latest.stops
+        .map(stop => sight(latest.route, stop))
+        .filter(isStray)
+        .sort((a, b) => b.distance - a.distance)
+        .slice(0, MAX_STRAYS);
+    const found: Move[] = [];
+    for (const stray of strays) {
+        if (found.some(move => holds(move, stray.stop.position))) continue;
+        found.push(...explain(layout, latest, stray, walksFor));
+    }
     const chosen: Move[] = [];
     for (const move of found.sort(byStrength)) {
         if (chosen.every(({ start, end }) => end <= move.start || move.end <= start)) {

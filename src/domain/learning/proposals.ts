@@ -2,7 +2,8 @@ import type { Evidence, MoveOffer, OfferSubject, Side } from '../../types/learni
 import { evidenceFor } from './evidence';
 import type { Layout } from './layout';
 import type { Move } from './moves';
-import { countBelow, isStray, type Stop } from './route';
+import { isStray, sight } from './points';
+import { countBelow, type Stop } from './route';
 import type { Walk } from './walks';
 
 /** An offer that does not yet know of the others that lead to the same place. */
@@ -34,7 +35,9 @@ export const proposeMove = (layout: Layout, move: Move, isMoving: IsMoving): Pro
         const anchor = layout.names[position];
         return anchor === undefined ? undefined : { side, anchor };
     };
-    const place = nearest('after') ?? nearest('before');
+    // Where a heading falls in the gap, the side decides which aisle the item joins.
+    const likelier = evidence.observation.relation === 'rightBefore' ? 'before' : 'after';
+    const place = nearest(likelier) ?? nearest('after') ?? nearest('before');
     if (!place) return [];
     const { kind, aisle } = move;
     const names = layout.names.slice(move.start, move.end);
@@ -54,9 +57,9 @@ export const proposeMove = (layout: Layout, move: Move, isMoving: IsMoving): Pro
 const isLandmark = ({ stops, route }: Walk, stop: Stop, index: number) => {
     const stretch = ({ position }: Stop) => countBelow(route, 'position', position);
     return (
-        !isStray(route, stop) ||
+        !isStray(sight(route, stop)) ||
         [stops[index - 1], stops[index + 1]].some(
-            other => other && isStray(route, other) && stretch(other) === stretch(stop),
+            other => other && isStray(sight(route, other)) && stretch(other) === stretch(stop),
         )
     );
 };

@@ -31,11 +31,3 @@ export const routeThrough = (stops: readonly Stop[]): Stop[] => {
     for (let stop = ends.at(-1); stop; stop = previous[stop.turn]) route.push(stop);
     return route.reverse();
 };
-
-/** How many stops of the route lie between a tick and a gap of the list. */
-export const stopsBetween = (route: readonly Stop[], { turn }: Stop, gap: number) =>
-    Math.abs(countBelow(route, 'turn', turn) - countBelow(route, 'position', gap));
-
-/** One stop off is a swap of neighbours. A stray is further from its place than that. */
-export const isStray = (route: readonly Stop[], stop: Stop) =>
-    stopsBetween(route, stop, stop.position) > 1;

@@ -4,9 +4,7 @@ import { itemKey } from '../text';
 import { holds, readLayout, type Block, type LearningStore } from './layout';
 import { findMoves } from './moves';
 import { proposeMove, proposePlaces, toOffers } from './proposals';
-import { readWalk } from './walks';
-
-const TRIPS_READ = 20;
+import { readWalks } from './walks';
 
 /** When the shopper last decided each item's place, by item key. */
 const lastSettled = (settled: readonly SettledPlace[]) => {
@@ -25,10 +23,7 @@ const lastSettled = (settled: readonly SettledPlace[]) => {
  */
 export const suggestMoves = (store: LearningStore, log: TripLog): MoveOffer[] => {
     const layout = readLayout(store);
-    const walks = log.trips
-        .slice(-TRIPS_READ)
-        .reverse()
-        .map((trip, index) => readWalk(layout, trip, index + 1));
+    const walks = readWalks(layout, log.trips);
     const [latest] = walks;
     if (!latest) return [];
 

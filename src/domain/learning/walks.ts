@@ -5,6 +5,9 @@ import { routeThrough, type Stop } from './route';
 
 const BURST_TICKS = 5;
 const BURST_GAP_MS = 2000;
+const TRIPS_READ = 20;
+/** Bounds the work when trips are huge. Those repeat their items, so a few say enough. */
+const TICKS_READ = 4000;
 
 /** What a trip says about where things are. */
 export interface Walk {
@@ -30,7 +33,15 @@ const turnsInBursts = (ticks: readonly Tick[]): Set<number> => {
     return turns;
 };
 
-export const readWalk = (layout: Layout, trip: Trip, tripsBack: number): Walk => {
+/** A trip walked backwards or at random tells of the shopper's day, not of the shelves. */
+const isWandering = (stops: readonly Stop[], route: readonly Stop[]) => {
+    const stepsBack = stops.filter(
+        (stop, index) => stop.position < (stops[index - 1]?.position ?? 0),
+    );
+    return route.length * 2 < stops.length || stepsBack.length > Math.max(1, stops.length / 3);
+};
+
+const readWalk = (layout: Layout, trip: Trip, tripsBack: number): Walk => {
     const bursts = turnsInBursts(trip.ticks);
     const seen = new Set<string>();
     const stops: Stop[] = [];
@@ -45,8 +56,19 @@ export const readWalk = (layout: Layout, trip: Trip, tripsBack: number): Walk =>
         if (itemName !== undefined) unplaced.push({ itemName, turn });
     });
     const route = routeThrough(stops);
-    // A trip walked backwards or at random tells of the shopper's day, not of the shelves.
-    return route.length * 2 < stops.length
+    return isWandering(stops, route)
         ? { trip, tripsBack, stops: [], route: [], unplaced: [] }
         : { trip, tripsBack, stops, route, unplaced };
+};
+
+/** The recent trips, newest first. */
+export const readWalks = (layout: Layout, trips: readonly Trip[]): Walk[] => {
+    const walks: Walk[] = [];
+    let ticks = 0;
+    for (const trip of trips.slice(-TRIPS_READ).reverse()) {
+        if (ticks >= TICKS_READ) break;
+        ticks += trip.ticks.length;
+        walks.push(readWalk(layout, trip, walks.length + 1));
+    }
+    return walks;
 };
