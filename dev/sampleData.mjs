@@ -1,4 +1,4 @@
-const TIME = '2027-01-04T09:00:00.000Z';
+const TIME = '2025-01-06T09:00:00.000Z';
 
 const storeRecord = (id, name, lines) => {
     const [itemOrder, hashLines] = [[], []];

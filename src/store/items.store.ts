@@ -36,6 +36,17 @@ export const changeLines = (
 export const moveItems = (id: StoreId, names: readonly string[], after: number) =>
     changeLines(id, lines => moveLines(lines, linesOfItems(lines, names), after), names);
 
+/** Moves whole aisles. Unplaced items only lie under the last heading, so they stay at the end. */
+export const moveAisles = (id: StoreId, move: (lines: string[]) => string[], names: string[]) => {
+    const { unplaced } = records()[`store:${id}`];
+    const change = (lines: string[]) => {
+        const moved = move(lines);
+        return moveLines(moved, linesOfItems(moved, unplaced), Infinity);
+    };
+    const placed = names.filter(name => !unplaced.includes(name));
+    return changeLines(id, change, placed);
+};
+
 export const insertLine = (id: StoreId, line: string, after: number) =>
     changeLines(id, lines => [...lines.slice(0, after + 1), line, ...lines.slice(after + 1)]);
 

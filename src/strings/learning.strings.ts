@@ -43,6 +43,8 @@ export const learningStrings = {
                     : `Have the ${counted(itemNames.length, 'item')} from ${first} to ${last} moved?`;
         }
     },
+    destination: ({ kind, place }: MoveOffer) =>
+        `New place: ${place.side} ${kind === 'aisle' ? 'the aisle with ' : ''}${place.itemName}`,
     reason: ({ kind, evidence }: MoveOffer) =>
         `${when(evidence)} you picked ${PICKED[kind]} ${where(evidence.observation)}.`,
 };

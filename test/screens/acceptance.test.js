@@ -7,7 +7,6 @@ import { voice } from '../standins/nativeVoice';
 import * as app from '../support/phoneApp';
 
 const JUICE_STORE = { lines: ['juice', 'condensed milk', 'bacon'] };
-const editorText = () => app.field('Walking order').props.value;
 
 test('3. Ordered list', async () => {
     await app.launch({ stores: { 2: JUICE_STORE } });
@@ -43,10 +42,10 @@ test('6. Speech entry', async () => {
     await app.press('Setup', 'Speak');
     await app.say('bread');
     await app.say('eggs');
-    expect(editorText()).toBe('bread\neggs');
+    expect(app.editorText()).toBe('bread\neggs');
     await app.restart();
     await app.press('Setup');
-    expect(editorText()).toBe('bread\neggs');
+    expect(app.editorText()).toBe('bread\neggs');
 });
 
 test('7. Speech offline', async () => {
@@ -108,5 +107,5 @@ test('12. Permission denied', async () => {
     await app.press('Open settings');
     expect(Linking.openSettings).toHaveBeenCalledTimes(1);
     expect(voice.isListening()).toBe(false);
-    expect(editorText()).toBe('');
+    expect(app.editorText()).toBe('');
 });

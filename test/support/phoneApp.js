@@ -69,7 +69,7 @@ export const restart = () => {
 };
 
 export const button = name => screen.getByRole('button', { name });
-export const hasButton = name => screen.queryByRole('button', { name }) !== null;
+export const hasButton = name => screen.queryAllByRole('button', { name }).length > 0;
 export const row = name => screen.getByRole('checkbox', { name: rowName(name) });
 export const rows = () =>
     screen.queryAllByRole('checkbox').map(one => one.props.accessibilityLabel);
@@ -92,6 +92,15 @@ export const comment = async (item, text) => {
     await press(new RegExp(`^(Add comment to|Edit comment on) ${item}$`));
     type(`Comment for ${item}`, text);
 };
+
+/** Opens Setup on store 2, which holds these lines. */
+export const openSetup = async (lines, more) => {
+    await launch({ stores: { 2: { lines, ...more } } });
+    await press('Setup');
+};
+
+export const editorText = () => field('Walking order').props.value;
+export const savedOrder = () => storage.read('store:2').itemOrder;
 
 export const pressSystemBack = async () => {
     act(() => void listenersOf('hardwareBackPress').findLast(handler => handler()));

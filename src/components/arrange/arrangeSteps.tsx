@@ -4,7 +4,7 @@ import { aisleNameProblem, itemNameProblem } from '../../domain/names';
 import type { OutlineRow } from '../../domain/outline';
 import { placesForAisle, placesForItems, placesForNewAisle } from '../../domain/places';
 import { recordStep } from '../../store/arrange.store';
-import { changeLines, insertLine, renameItem } from '../../store/items.store';
+import { changeLines, insertLine, moveAisles, renameItem } from '../../store/items.store';
 import { openOverlay } from '../../store/overlay.store';
 import { records } from '../../store/records.store';
 import { toast } from '../../store/toast.store';
@@ -21,8 +21,8 @@ const storeOf = (id: StoreId) => records()[`store:${id}`];
 const namesIn = (rows: OutlineRow[]) => rows.flatMap(row => row.itemNames);
 const aisleIn = (rows: OutlineRow[]) => rows.find(row => row.kind === 'heading');
 
-const step = (...change: Parameters<typeof changeLines>) =>
-    recordStep(change[0], changeLines(...change));
+const step = (id: StoreId, change: (lines: string[]) => string[]) =>
+    recordStep(id, changeLines(id, change));
 
 export const titleOf = ([first, ...others]: OutlineRow[]) =>
     first && others.length === 0
@@ -32,9 +32,10 @@ export const titleOf = ([first, ...others]: OutlineRow[]) =>
 export const moveRows = (id: StoreId, rows: OutlineRow[], after: number) => {
     const aisle = aisleIn(rows);
     const chosen = rows.map(row => row.line);
-    const move = (lines: string[]) =>
-        aisle ? moveAisle(lines, aisle.line, after) : moveLines(lines, chosen, after);
-    step(id, move, namesIn(rows));
+    const undo = aisle
+        ? moveAisles(id, lines => moveAisle(lines, aisle.line, after), aisle.itemNames)
+        : changeLines(id, lines => moveLines(lines, chosen, after), namesIn(rows));
+    recordStep(id, undo);
 };
 
 export const askWhereToMove = (id: StoreId, rows: OutlineRow[]) => {
@@ -107,6 +108,6 @@ export const askForAisle = (id: StoreId) => {
 };
 
 export const reverse = (id: StoreId) => {
-    step(id, reverseRoute, storeOf(id).itemOrder);
+    recordStep(id, moveAisles(id, reverseRoute, storeOf(id).itemOrder));
     toast(arrangeStrings.reversed);
 };

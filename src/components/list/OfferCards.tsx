@@ -51,6 +51,7 @@ export const OfferCards = ({ storeId, offers }: { storeId: StoreId; offers: Move
                 <AppText role="status" size="label" color="muted">
                     {answer?.result ?? learningStrings.reason(offer)}
                 </AppText>
+                {!answer && <AppText size="label">{learningStrings.destination(offer)}</AppText>}
                 {!answer && (
                     <PillRow>
                         {REPLIES.map(({ look, label, result, act }) => (

@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { ScrollView, View } from 'react-native';
 import { usualsOf } from '../../domain/trips';
 import { setFilter, usePicking, type FilterName } from '../../store/picking.store';
@@ -27,14 +26,11 @@ export const FilterBar = () => {
     const canRepeat = useRecords(
         state => lastTrip !== undefined && repeatableItems(state, id, lastTrip).length > 0,
     );
-    const selected = useRecords(state => state[`selections:${id}`].length > 0);
-    const usuals = usualsOf(trips).size > 0;
+    const selected = useRecords(
+        state => filter === 'selected' || state[`selections:${id}`].length > 0,
+    );
+    const usuals = filter === 'usuals' || usualsOf(trips).size > 0;
     const offered = { all: selected || usuals, selected, usuals };
-
-    const isStranded = filter !== 'all' && !offered[filter];
-    useEffect(() => {
-        if (isStranded) setFilter('all');
-    }, [isStranded]);
 
     return (
         <View style={[styles.bar, (isSearching || isEmpty) && styles.hidden]}>

@@ -4,6 +4,7 @@ import Route from 'lucide-react-native/icons/route';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { openOverlay } from '../../store/overlay.store';
+import { setFilter } from '../../store/picking.store';
 import { records } from '../../store/records.store';
 import { clearSelections } from '../../store/selections.store';
 import { toast } from '../../store/toast.store';
@@ -27,7 +28,10 @@ const askToClear = () => {
             detail={mainStrings.clearDetail(count, records()[`store:${id}`].name)}
             confirm={{
                 label: mainStrings.clearConfirm,
-                onPress: () => toast(mainStrings.cleared, clearSelections(id)),
+                onPress: () => {
+                    toast(mainStrings.cleared, clearSelections(id));
+                    setFilter('all');
+                },
             }}
         />,
     );
