@@ -1,23 +1,27 @@
 import { test as base, expect } from '@playwright/test';
 import { savedData, storeInBrowser } from '../../dev/sampleData.mjs';
 import { serveBuiltApp } from '../../dev/serve.mjs';
-import { installBrowserRecogniser } from '../standins/browserRecogniser.js';
+import { installBrowserRecogniser } from '../standins/browserRecogniser.mjs';
 import { rowName } from './rowName.mjs';
+
+// Runs in the page. The list recycles its rows, so their order there is not their order on screen.
+const namesFromTop = (rows, keyboard) =>
+    rows
+        .map(row => ({ row, box: row.getBoundingClientRect() }))
+        .filter(({ row, box }) => {
+            const middle = box.top + box.height / 2;
+            const isUncovered = row.contains(document.elementFromPoint(box.left + 60, middle));
+            return keyboard === undefined || (isUncovered && middle < innerHeight - keyboard);
+        })
+        .sort((a, b) => a.box.top - b.box.top)
+        .map(({ row }) => row.ariaLabel);
 
 /** The app in one tab, found by role and name as a screen reader would find it. */
 export const shopperAt = page => {
     const button = name => page.getByRole('button', { name, exact: true });
     const row = name => page.getByRole('checkbox', { name: rowName(name) });
-    // The list recycles its rows, so their order on screen is not their order in the page.
-    const rows = () =>
-        page
-            .getByRole('checkbox')
-            .evaluateAll(all =>
-                all
-                    .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
-                    .map(one => one.ariaLabel),
-            );
-    return {
+    const rows = () => page.getByRole('checkbox').evaluateAll(namesFromTop);
+    const app = {
         button,
         row,
         rows,
@@ -41,8 +45,45 @@ export const shopperAt = page => {
             const file = { name, mimeType: 'text/plain', buffer: Buffer.from(content) };
             await (await chooser).setFiles(file);
         },
+        /** Writes saved data over what the open app has, and reloads. */
+        save: async saved => {
+            for (const [key, text] of Object.entries(savedData(saved))) {
+                await page.evaluate(
+                    entry => localStorage.setItem(...entry),
+                    [`aislewalk\\${key}`, text],
+                );
+            }
+            await page.reload();
+        },
+        /** Opens Setup on store 2, which holds these lines. */
+        openSetup: async (lines, more) => {
+            await app.open({ stores: { 2: { lines, ...more } } });
+            await app.press('Setup');
+            await button('Speak').waitFor();
+        },
+        comment: async (item, text) => {
+            await app.press(`Add comment to ${item}`);
+            await app.field(`Comment for ${item}`).pressSequentially(text);
+        },
+        isListening: () => page.evaluate(() => window.recogniser.isListening()),
+        say: async phrase => {
+            await expect.poll(app.isListening).toBe(true);
+            await page.evaluate(words => window.recogniser.say(words), phrase);
+        },
+        /** Waits some frames, for a scroll and the layout that follows it. */
+        settle: async () => {
+            for (let frame = 0; frame < 8; frame += 1) {
+                await page.evaluate(() => new Promise(requestAnimationFrame));
+            }
+        },
+        /** The rows that a thumb could tap without scrolling, above a keyboard of this height. */
+        rowsInReach: (keyboard = 0) =>
+            page.getByRole('checkbox').evaluateAll(namesFromTop, keyboard),
+        expectOrder: (names, id = 2) =>
+            expect.poll(async () => (await app.saved(`store:${id}`)).itemOrder).toEqual(names),
         saved: key => page.evaluate(k => JSON.parse(localStorage.getItem(`aislewalk\\${k}`)), key),
     };
+    return app;
 };
 
 export const test = base.extend({

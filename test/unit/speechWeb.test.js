@@ -2,7 +2,7 @@ import { IDLE_VIEW, RESET_MS } from '../../src/domain/dictation';
 import { connectivityService as connectivity } from '../../src/services/device/connectivity.service.web';
 import { permissionService as permission } from '../../src/services/device/permission.service.web';
 import { speechService as speech } from '../../src/services/device/speech.service.web';
-import { installBrowserRecogniser } from '../standins/browserRecogniser';
+import { installBrowserRecogniser } from '../standins/browserRecogniser.mjs';
 import { openDictationScreen, pass } from '../standins/dictationScreen';
 
 jest.useFakeTimers();
