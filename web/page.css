@@ -40,6 +40,6 @@ body {
 }
 
 /* Gesture Handler turns touch scrolling off, in an inline style, on the list that it drags in. */
-#arrange-list {
+#drag-list {
     touch-action: pan-y !important;
 }

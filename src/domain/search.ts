@@ -25,6 +25,9 @@ const PLAIN = new Map(
 
 const SHORTEST_WORD_WITH_A_SLIP = 4;
 
+// One or two letters of a script that puts spaces between words, which Thai is the first not to.
+const INITIALS = /^[ -\u0DFF]{1,2}$/;
+
 export const searchKey = (text: string): string =>
     isAscii(text)
         ? text.toLowerCase()
@@ -50,12 +53,18 @@ const startsNearly = (text: string, typed: string) => {
     );
 };
 
+const wordsOf = (key: string) => key.split(/[\s("/-]+/);
+
 const holds = (key: string, word: string) => key.includes(word);
+
+// "mo" is on its way to mozzarella, not to almonds or salmon.
+const holdsPlainly = (key: string, word: string) =>
+    holds(key, word) && (!INITIALS.test(word) || wordsOf(key).some(part => part.startsWith(word)));
 
 const holdsNearly = (key: string, word: string) =>
     holds(key, word) ||
     (word.length >= SHORTEST_WORD_WITH_A_SLIP &&
-        key.split(/[\s(/-]+/).some(part => startsNearly(part, word)));
+        wordsOf(key).some(part => startsNearly(part, word)));
 
 export interface Found<Entry> {
     matches: readonly Entry[];
@@ -71,9 +80,9 @@ export const search = <Entry extends Searchable>(
     const words = searchKey(query).match(/\S+/g);
     if (!words) return { matches: entries, near: false };
     const keys = searchKeysOf(entries);
-    const matching = (test: typeof holds) =>
-        entries.filter((_, index) => words.every(word => test(keys[index] ?? '', word)));
-    const exact = matching(holds);
-    const matches = exact.length > 0 ? exact : matching(holdsNearly);
-    return { matches, near: matches.length > exact.length };
+    for (const test of [holdsPlainly, holds, holdsNearly]) {
+        const matches = entries.filter((_, at) => words.every(word => test(keys[at] ?? '', word)));
+        if (matches.length > 0) return { matches, near: test === holdsNearly };
+    }
+    return { matches: [], near: false };
 };

@@ -16,6 +16,8 @@ export interface InputService {
     dragSurface: object;
     /** Props that run a handler for each named key. */
     onKeys(handlers: Record<string, () => void>): object;
+    /** Props that make Tab follow the order on screen, which recycled rows do not keep. */
+    tabsInVisibleOrder: object;
     /** Props that put a view beyond focus and screen readers. */
     outOfReach(isOut: boolean): object;
     /** Keeps the keyboard up, with the text selected so that the next letter replaces it. */

@@ -67,6 +67,9 @@ describe('search', () => {
         ['milk oat', ['oat milk']],
         ["jerry's", ['Ben & Jerry’s']],
         ['smorbrod', ['smørbrød']],
+        ['o', ['oat milk']],
+        ['cc', ['broccoli']],
+        ['ilk', ['milk', 'oat milk']],
         ['.*', []],
         ['brcli', []],
     ])('for %j finds %j', async (query, found) => {

@@ -16,6 +16,15 @@ const namesFromTop = (rows, keyboard) =>
         .sort((a, b) => a.box.top - b.box.top)
         .map(({ row }) => row.ariaLabel);
 
+// Runs in the page, until nothing has scrolled for some frames.
+const untilStill = async () => {
+    let stillFrames = 0;
+    const restart = () => (stillFrames = 0);
+    addEventListener('scroll', restart, true);
+    while (stillFrames++ < 12) await new Promise(requestAnimationFrame);
+    removeEventListener('scroll', restart, true);
+};
+
 /** The app in one tab, found by role and name as a screen reader would find it. */
 export const shopperAt = page => {
     const button = name => page.getByRole('button', { name, exact: true });
@@ -70,12 +79,7 @@ export const shopperAt = page => {
             await expect.poll(app.isListening).toBe(true);
             await page.evaluate(words => window.recogniser.say(words), phrase);
         },
-        /** Waits some frames, for a scroll and the layout that follows it. */
-        settle: async () => {
-            for (let frame = 0; frame < 8; frame += 1) {
-                await page.evaluate(() => new Promise(requestAnimationFrame));
-            }
-        },
+        settle: () => page.evaluate(untilStill),
         /** The rows that a thumb could tap without scrolling, above a keyboard of this height. */
         rowsInReach: (keyboard = 0) =>
             page.getByRole('checkbox').evaluateAll(namesFromTop, keyboard),

@@ -1,10 +1,6 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureHandlerRootView } from 'react-native-gesture-handler';
-import ReorderableList, {
-    reorderItems,
-    type ReorderableListReorderEvent,
-} from 'react-native-reorderable-list';
+import { reorderItems, type ReorderableListReorderEvent } from 'react-native-reorderable-list';
 import { aisleEnd, START } from '../../domain/arrange';
 import { toLines } from '../../domain/lines';
 import { outlineOf, type OutlineRow } from '../../domain/outline';
@@ -19,6 +15,7 @@ import { AppText } from '../shared/AppText';
 import { SearchBox } from '../shared/SearchBox';
 import { ArrangeRow } from './ArrangeRow';
 import { moveRows } from './arrangeSteps';
+import { DragList } from './DragList';
 
 const keyOf = (row: OutlineRow) => row.key;
 
@@ -33,8 +30,6 @@ export const ArrangeView = ({ store, modeRow }: { store: Store; modeRow: ReactNo
             ),
         [store, query, isSearching, folded],
     );
-    // Vertical only, so that the swipe back still works.
-    const pan = useMemo(() => Gesture.Pan().activeOffsetY([-4, 4]), []);
 
     const drop = ({ from, to }: ReorderableListReorderEvent) => {
         const above = reorderItems(rows, from, to)[to - 1];
@@ -55,25 +50,21 @@ export const ArrangeView = ({ store, modeRow }: { store: Store; modeRow: ReactNo
                 />
                 {modeRow}
             </View>
-            <GestureHandlerRootView>
-                <ReorderableList
-                    id="arrange-list"
-                    data={rows}
-                    keyExtractor={keyOf}
-                    panGesture={pan}
-                    onReorder={drop}
-                    windowSize={5}
-                    keyboardShouldPersistTaps="handled"
-                    renderItem={({ item }) => (
-                        <ArrangeRow storeId={store.id} row={item} canDrag={!isSearching} />
-                    )}
-                    ListEmptyComponent={
-                        <AppText size="label" color="muted" centered>
-                            {placeStrings.nothingFound}
-                        </AppText>
-                    }
-                />
-            </GestureHandlerRootView>
+            <DragList
+                data={rows}
+                keyExtractor={keyOf}
+
+                onReorder={drop}
+
+                renderItem={({ item }) => (
+                    <ArrangeRow storeId={store.id} row={item} canDrag={!isSearching} />
+                )}
+                ListEmptyComponent={
+                    <AppText size="label" color="muted" centered>
+                        {placeStrings.nothingFound}
+                    </AppText>
+                }
+            />
         </>
     );
 };

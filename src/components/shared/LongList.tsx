@@ -1,5 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { Ref } from 'react';
+import { inputService } from '../../services/device/input.service';
 
 export type LongListRef<Row> = FlashListRef<Row>;
 
@@ -12,6 +13,7 @@ export const LongList = <Row,>(props: FlashListProps<Row> & { ref?: Ref<LongList
         drawDistance={250}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={NO_ANCHOR}
+        {...inputService.tabsInVisibleOrder}
         {...props}
     />
 );

@@ -8,6 +8,7 @@ import { systemService } from '../../services/device/system.service';
 import { closeOverlay } from '../../store/overlay.store';
 import { space } from '../../theme/spacing';
 import { themed } from '../../theme/themed';
+import { dismissOnTouch } from './dismissOnTouch';
 
 interface OverlayProps {
     label: string;
@@ -33,15 +34,7 @@ export const Overlay = ({ label, align, children }: OverlayProps) => {
             style={styles.layer}
         >
             <Animated.View style={[StyleSheet.absoluteFill, useEntrance(0)]}>
-                <View
-                    onStartShouldSetResponder={() => true}
-                    onResponderRelease={event => {
-                        // A browser would otherwise go on to click whatever lies beneath.
-                        event.preventDefault();
-                        closeOverlay();
-                    }}
-                    style={styles.scrim}
-                />
+                <View {...dismissOnTouch(closeOverlay)} style={styles.scrim} />
             </Animated.View>
             <KeyboardAvoidingView
                 behavior="padding"

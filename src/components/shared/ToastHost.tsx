@@ -6,6 +6,7 @@ import { commonStrings } from '../../strings/common.strings';
 import { radius, shadow, size, space } from '../../theme/spacing';
 import { themed } from '../../theme/themed';
 import { AppText } from './AppText';
+import { dismissOnTouch } from './dismissOnTouch';
 import { Tappable } from './Tappable';
 
 /** Lists leave this much room below their last row, so that a toast never hides it for good. */
@@ -15,7 +16,7 @@ const ToastPill = ({ message, undo }: Toast) => {
     const styles = useStyles();
     return (
         <Animated.View style={useEntrance(space.md)}>
-            <View style={styles.pill}>
+            <View style={styles.pill} {...dismissOnTouch(dismissToast)}>
                 <AppText size="label" color="white" inBar style={styles.message}>
                     {message}
                 </AppText>
@@ -42,7 +43,7 @@ export const ToastHost = () => {
     const styles = useStyles();
     const current = useToast(state => state.current);
     return (
-        <View role="status" style={[styles.host, !current?.undo && styles.passive]}>
+        <View role="status" style={styles.host}>
             {current && <ToastPill key={current.shownAt} {...current} />}
         </View>
     );
@@ -50,7 +51,6 @@ export const ToastHost = () => {
 
 const useStyles = themed(colors => ({
     host: { position: 'absolute', left: space.md, right: space.md, bottom: space.xs },
-    passive: { pointerEvents: 'none' },
     pill: {
         minHeight: size.touch,
         flexDirection: 'row',

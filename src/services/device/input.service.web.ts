@@ -2,6 +2,22 @@ import type { KeyboardEvent as ReactKeyboardEvent } from 'react';
 import type { InputService } from '../../types/platform';
 import { listenTo } from '../core/windowEvents.web';
 
+const tabInVisibleOrder = (event: ReactKeyboardEvent<HTMLElement>) => {
+    if (event.key !== 'Tab') return;
+    const stops = Array.from(
+        event.currentTarget.querySelectorAll<HTMLElement>('[tabindex="0"], input'),
+    );
+    const onScreen = stops
+        .map(stop => ({ stop, box: stop.getBoundingClientRect() }))
+        .sort((a, b) => a.box.top - b.box.top || a.box.left - b.box.left);
+    const here = onScreen.findIndex(({ stop }) => stop === event.target);
+    const next = onScreen[here + (event.shiftKey ? -1 : 1)];
+    // At either end, the browser's own Tab leaves the list from its outermost stop.
+    if (!next) return stops.at(event.shiftKey ? 0 : -1)?.focus({ preventScroll: true });
+    event.preventDefault();
+    next.stop.focus();
+};
+
 export const inputService: InputService = {
     dragSurface: { touchAction: 'none', userSelect: 'none', cursor: 'pointer' },
     onKeys: handlers => ({
@@ -12,6 +28,7 @@ export const inputService: InputService = {
             handler();
         },
     }),
+    tabsInVisibleOrder: { onKeyDownCapture: tabInVisibleOrder },
     outOfReach: isOut => (isOut ? { inert: true, 'aria-hidden': true } : {}),
     selectText: field => {
         field.focus();
