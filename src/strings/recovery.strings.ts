@@ -11,7 +11,7 @@ const kinds: Record<RecordKind, string> = {
 
 export const recoveryStrings = {
     saveFailed:
-        'Couldn’t save your changes. They are kept while the app stays open. Free some space.',
+        'Couldn’t save your changes. Free some space, and keep the app open while it tries again.',
     crashTitle: 'Something went wrong',
     crashDetail: 'What you had saved is still on this device.',
     newerTitle: 'Update Aislewalk to go on',

@@ -87,7 +87,7 @@ export const ItemRow = ({
             )}
             {selected && comment !== typed && (
                 <View style={[styles.indented, styles.late]}>
-                    <AppText size="caption" color="muted">
+                    <AppText size="caption" color="muted" inBar>
                         {typed ? mainStrings.lateComment : mainStrings.erasedComment}
                     </AppText>
                     <Chip

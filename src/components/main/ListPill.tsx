@@ -1,5 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import Animated, {
     useAnimatedStyle,
@@ -16,6 +16,9 @@ import { radius, shadow, size, space } from '../../theme/spacing';
 import { themed, usePalette } from '../../theme/themed';
 import { AppText } from '../shared/AppText';
 import { Springy } from '../shared/Springy';
+
+// Large text on a small screen leaves room for the words alone.
+const NARROWEST_WITH_ARROW = 130;
 
 const PulsingCount = () => {
     const count = useSelectedCount(useSetting('activeStoreId'));
@@ -38,8 +41,11 @@ const PulsingCount = () => {
 
 export const ListPill = ({ onPress }: { onPress: () => void }) => {
     const styles = useStyles();
+    const colors = usePalette();
+    const [hasArrow, setHasArrow] = useState(true);
     return (
         <Springy
+            onLayout={event => setHasArrow(event.nativeEvent.layout.width >= NARROWEST_WITH_ARROW)}
             label={mainStrings.list}
             onPress={onPress}
             frameStyle={styles.frame}
@@ -51,9 +57,11 @@ export const ListPill = ({ onPress }: { onPress: () => void }) => {
                 </AppText>
                 <PulsingCount />
             </View>
-            <View style={styles.arrow}>
-                <ChevronRight size={20} strokeWidth={3} color={usePalette().white} />
-            </View>
+            {hasArrow && (
+                <View style={styles.arrow}>
+                    <ChevronRight size={20} strokeWidth={3} color={colors.white} />
+                </View>
+            )}
         </Springy>
     );
 };

@@ -68,6 +68,7 @@ export const MainHeader = memo(({ folded, searchField }: MainHeaderProps) => {
                 <Animated.View style={[styles.titleRow, fade]}>
                     <AppText
                         role="heading"
+                        aria-level={1}
                         size="headline"
                         color="white"
                         bold

@@ -15,18 +15,29 @@ export const SpeechPanel = () => {
     const aisleNext = useDictation(walk => walk.aisleNext);
     const last = useDictation(walk => walk.spoken.at(-1));
     const isIdle = phase === 'idle';
-    if (isIdle && last === undefined) return null;
+    if (isIdle && !missed && last === undefined) return null;
 
     const prompt = aisleNext && !isIdle ? speechStrings.sayAisle : speechStrings.lastOrPrompt(last);
     return (
         <View style={styles.panel}>
-            <View style={styles.top}>
-                <View style={styles.state}>
-                    <LiveDot live={phase === 'listening'} />
-                    <AppText size="label" color="accent" bold inBar>
-                        {speechStrings.phases[phase]}
-                    </AppText>
-                </View>
+            <View style={styles.line}>
+                <LiveDot live={phase === 'listening'} />
+                <AppText size="label" color="accent" bold inBar style={styles.words}>
+                    {speechStrings.phases[phase]}
+                </AppText>
+                {!isIdle && (
+                    <Chip label={speechStrings.newAisle} on={aisleNext} onPress={toggleAisleNext} />
+                )}
+            </View>
+            <View style={styles.line}>
+                <AppText
+                    size="label"
+                    color={partial || missed ? 'text' : 'muted'}
+                    inBar
+                    style={styles.words}
+                >
+                    {partial || (missed ? speechStrings.missed : prompt)}
+                </AppText>
                 {last !== undefined && (
                     <Chip
                         label={speechStrings.undo(last)}
@@ -34,27 +45,20 @@ export const SpeechPanel = () => {
                         onPress={undoSpoken}
                     />
                 )}
-                {!isIdle && (
-                    <Chip label={speechStrings.newAisle} on={aisleNext} onPress={toggleAisleNext} />
-                )}
             </View>
-            <AppText size="label" color={partial || missed ? 'text' : 'muted'} inBar>
-                {partial || (missed ? speechStrings.missed : prompt)}
-            </AppText>
         </View>
     );
 };
 
 const useStyles = themed(colors => ({
     panel: {
-        paddingLeft: space.sm,
+        paddingLeft: space.md,
         paddingRight: space.xs,
-        paddingBottom: space.xs,
         borderRadius: radius.card,
         borderWidth: 1,
         borderColor: colors.tintLine,
         backgroundColor: colors.tint,
     },
-    top: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xxs },
-    state: { flexGrow: 1, minHeight: size.touch, flexDirection: 'row', alignItems: 'center' },
+    line: { minHeight: size.touch, flexDirection: 'row', alignItems: 'center', gap: space.xxs },
+    words: { flex: 1 },
 }));

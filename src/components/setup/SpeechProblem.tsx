@@ -39,5 +39,5 @@ export const SpeechProblem = () => {
             />,
         );
     }, [denial]);
-    return problem && problem !== 'denied' && <Note tone="warning" text={BANNERS[problem]} />;
+    return problem && problem !== 'denied' && <Note inBar tone="warning" text={BANNERS[problem]} />;
 };

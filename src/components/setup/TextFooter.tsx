@@ -1,9 +1,10 @@
 import Mic from 'lucide-react-native/icons/mic';
 import Square from 'lucide-react-native/icons/square';
-import { Keyboard } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { startDictation, stopDictation, useDictation } from '../../store/dictation.store';
 import { dismissToast } from '../../store/toast.store';
 import { speechStrings } from '../../strings/speech.strings';
+import { space } from '../../theme/spacing';
 import type { Store } from '../../types/records';
 import { Pill } from '../shared/Pill';
 import { StayAwake } from '../shared/StayAwake';
@@ -12,8 +13,12 @@ import { SpeechPanel } from './SpeechPanel';
 import { SpeechProblem } from './SpeechProblem';
 import { SpokenCue } from './SpokenCue';
 
+// Past this share of the screen the tools scroll, so that Stop and the editor keep their room.
+const TOOLS_SHARE = 0.32;
+
 export const TextFooter = ({ store }: { store: Store }) => {
     const isListening = useDictation(walk => walk.view.phase !== 'idle');
+    const maxHeight = useWindowDimensions().height * TOOLS_SHARE;
     const speak = () => {
         Keyboard.dismiss();
         dismissToast();
@@ -23,9 +28,16 @@ export const TextFooter = ({ store }: { store: Store }) => {
         <>
             {isListening && <StayAwake />}
             <SpokenCue />
-            <SpeechProblem />
-            <SpeechPanel />
-            <ListTools store={store} />
+            <ScrollView
+                bounces={false}
+                keyboardShouldPersistTaps="handled"
+                style={{ maxHeight }}
+                contentContainerStyle={styles.tools}
+            >
+                <SpeechProblem />
+                <SpeechPanel />
+                <ListTools store={store} />
+            </ScrollView>
             <Pill
                 icon={isListening ? Square : Mic}
                 label={isListening ? speechStrings.stop : speechStrings.speak}
@@ -34,3 +46,7 @@ export const TextFooter = ({ store }: { store: Store }) => {
         </>
     );
 };
+
+const styles = StyleSheet.create({
+    tools: { gap: space.xs },
+});

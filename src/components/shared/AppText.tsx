@@ -53,7 +53,7 @@ const useColors = themed(colors =>
 );
 
 const styles = StyleSheet.create({
-    regular: { fontFamily: fonts.regular, flexShrink: 1, maxWidth: '100%' },
-    bold: { fontFamily: fonts.bold, flexShrink: 1, maxWidth: '100%' },
+    regular: { fontFamily: fonts.regular, flexShrink: 1, minWidth: 0, maxWidth: '100%' },
+    bold: { fontFamily: fonts.bold, flexShrink: 1, minWidth: 0, maxWidth: '100%' },
     centered: { textAlign: 'center' },
 });

@@ -30,7 +30,7 @@ export const Dialog = ({ icon, title, detail, danger, confirm, dismiss }: Dialog
             <Animated.View style={[styles.dialog, useEntrance(space.lg)]}>
                 <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
                     <Emblem icon={icon} danger={danger} />
-                    <AppText role="heading" size="title" bold centered inBar>
+                    <AppText role="heading" aria-level={2} size="title" bold centered inBar>
                         {title}
                     </AppText>
                     {Boolean(detail) && (

@@ -15,7 +15,7 @@ interface EmptyStateProps {
 export const EmptyState = ({ icon, title, detail, action }: EmptyStateProps) => (
     <ScrollView contentContainerStyle={styles.content}>
         <Emblem icon={icon} />
-        <AppText bold centered>
+        <AppText role="heading" aria-level={1} bold centered>
             {title}
         </AppText>
         {detail !== undefined && (

@@ -6,19 +6,17 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { radius, space } from '../../theme/spacing';
 import { themed, usePalette } from '../../theme/themed';
 import { AppText } from './AppText';
-import { Chip } from './Chip';
-import type { Action } from './Pill';
 
 const ICONS = { muted: Info, warning: TriangleAlert, error: CircleAlert };
 
 interface NoteProps {
     tone: keyof typeof ICONS;
     text: string;
-    action?: Action;
+    inBar?: boolean;
 }
 
 /** A pastel banner, announced when it appears. */
-export const Note = ({ tone, text, action }: NoteProps) => {
+export const Note = ({ tone, text, inBar }: NoteProps) => {
     const styles = useStyles();
     const colors = usePalette();
     const Icon = ICONS[tone];
@@ -28,10 +26,9 @@ export const Note = ({ tone, text, action }: NoteProps) => {
             <View>
                 <Icon size={20} color={colors[tone]} />
             </View>
-            <AppText size="caption" color={tone} inBar={Boolean(action)} style={styles.text}>
+            <AppText size="caption" color={tone} inBar={inBar} style={styles.text}>
                 {text}
             </AppText>
-            {action && <Chip {...action} />}
         </View>
     );
 };

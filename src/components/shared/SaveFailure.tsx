@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { save, useStorageHealth } from '../../store/records.store';
-import { commonStrings } from '../../strings/common.strings';
+import { useStorageHealth } from '../../store/records.store';
 import { recoveryStrings } from '../../strings/recovery.strings';
 import { space } from '../../theme/spacing';
 import { Note } from './Note';
@@ -8,11 +7,7 @@ import { Note } from './Note';
 export const SaveFailure = () =>
     useStorageHealth(health => health.unsaved) && (
         <View style={styles.margin}>
-            <Note
-                tone="error"
-                text={recoveryStrings.saveFailed}
-                action={{ label: commonStrings.tryAgain, onPress: save }}
-            />
+            <Note tone="error" text={recoveryStrings.saveFailed} inBar />
         </View>
     );
 

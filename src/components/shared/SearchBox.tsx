@@ -5,7 +5,7 @@ import { View, type TextInput } from 'react-native';
 import { commonStrings } from '../../strings/common.strings';
 import { radius, size, space } from '../../theme/spacing';
 import { themed, usePalette } from '../../theme/themed';
-import { BAR_TEXT_SCALE } from '../../theme/typography';
+import { BAR_TEXT_SCALE, textMetrics } from '../../theme/typography';
 import { IconButton } from './IconButton';
 import { Input } from './Input';
 
@@ -29,7 +29,11 @@ export const SearchBox = ({ onHeader, ...field }: SearchBoxProps) => {
                 autoCorrect={false}
                 returnKeyType="search"
                 maxFontSizeMultiplier={BAR_TEXT_SCALE}
-                style={[styles.input, onHeader && styles.onHeader]}
+                style={[
+                    styles.input,
+                    field.value !== '' && styles.filled,
+                    onHeader && styles.onHeader,
+                ]}
             />
             <View style={styles.lens}>
                 <Search size={20} color={colors.muted} />
@@ -49,7 +53,12 @@ export const SearchBox = ({ onHeader, ...field }: SearchBoxProps) => {
 
 const useStyles = themed(colors => ({
     box: { justifyContent: 'center' },
-    input: { paddingHorizontal: size.touch, borderRadius: radius.card },
+    input: {
+        paddingLeft: size.touch,
+        borderRadius: radius.card,
+        fontSize: textMetrics('body', BAR_TEXT_SCALE).fontSize,
+    },
+    filled: { paddingRight: size.touch },
     onHeader: { borderColor: colors.surface, outlineColor: colors.white },
     lens: { position: 'absolute', left: space.md, pointerEvents: 'none' },
     clear: { position: 'absolute', right: 0 },

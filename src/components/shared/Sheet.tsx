@@ -43,6 +43,7 @@ export const Sheet = ({ title, detail, emblem, dismiss, confirm, tall, children 
             <View style={styles.heading}>
                 <AppText
                     role="heading"
+                    aria-level={2}
                     size={tall ? 'body' : 'title'}
                     bold
                     inBar

@@ -32,7 +32,7 @@ export const TopBar = ({ title, buttons, children }: TopBarProps) => {
                     label={commonStrings.back}
                     onPress={() => navigation.goBack()}
                 />
-                <AppText role="heading" bold inBar style={styles.title}>
+                <AppText role="heading" aria-level={1} bold inBar style={styles.title}>
                     {title}
                 </AppText>
                 {buttons}
