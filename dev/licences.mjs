@@ -18,6 +18,11 @@ const libraries = Object.keys(JSON.parse(read('package.json')).dependencies).map
 const works = [
     { name: 'Aislewalk', license: 'MIT', text: read('LICENSE') },
     { name: 'Noto Sans Mono', license: 'OFL-1.1', text: read('src/assets/fonts/OFL.txt') },
+    {
+        name: 'CMU ARCTIC SLT, the intro’s voice',
+        license: 'Festvox',
+        text: read('src/assets/intro/VOICE.txt'),
+    },
     ...libraries,
 ];
 
