@@ -35,6 +35,8 @@ export const stackSetup: StackSetup = {
     presentation: 'transparentModal',
     screenLayout: ({ children }) => <Layer>{children}</Layer>,
     screens: {
+        Intro: onDemand(async () => (await import('../screens/Intro/IntroScreen')).IntroScreen),
+        Replay: onDemand(async () => (await import('../screens/Intro/ReplayScreen')).ReplayScreen),
         List: onDemand(async () => (await import('../screens/List/ListScreen')).ListScreen),
         Trips: onDemand(async () => (await import('../screens/Trips/TripsScreen')).TripsScreen),
         Setup: onDemand(async () => (await import('../screens/Setup/SetupScreen')).SetupScreen),

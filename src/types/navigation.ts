@@ -5,7 +5,7 @@ import type {
 import type { ComponentType, ReactElement } from 'react';
 
 /** The screens that load on demand. */
-export type LaterRoute = 'List' | 'Trips' | 'Setup' | 'Settings' | 'About';
+export type LaterRoute = 'Intro' | 'Replay' | 'List' | 'Trips' | 'Setup' | 'Settings' | 'About';
 
 export type Routes = Record<'Main' | LaterRoute, undefined>;
 

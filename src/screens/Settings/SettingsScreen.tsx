@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import CirclePlay from 'lucide-react-native/icons/circle-play';
 import Info from 'lucide-react-native/icons/info';
 import Moon from 'lucide-react-native/icons/moon';
 import Sun from 'lucide-react-native/icons/sun';
@@ -14,6 +15,7 @@ import { TopBar } from '../../components/shared/TopBar';
 import { openOverlay } from '../../store/overlay.store';
 import { changeSettings, useSetting } from '../../store/settings.store';
 import { aboutStrings } from '../../strings/about.strings';
+import { introStrings } from '../../strings/intro.strings';
 import { settingsStrings } from '../../strings/settings.strings';
 import { space } from '../../theme/spacing';
 import type { Navigation } from '../../types/navigation';
@@ -39,6 +41,11 @@ export const SettingsScreen = () => {
                 </Menu>
                 <BackupMenu />
                 <Menu title={settingsStrings.help}>
+                    <MenuRow
+                        icon={CirclePlay}
+                        label={introStrings.replay}
+                        onPress={() => navigation.navigate('Replay')}
+                    />
                     <MenuRow
                         icon={Info}
                         label={aboutStrings.title}

@@ -1,0 +1,57 @@
+import { StyleSheet, View } from 'react-native';
+import film from '../../assets/intro/intro.json';
+import type { PlaybackControl } from '../../hooks/usePlayback';
+import { introStrings } from '../../strings/intro.strings';
+import { space } from '../../theme/spacing';
+import { Adjustable } from '../shared/Adjustable';
+import { AppText } from '../shared/AppText';
+import { ProgressBar } from '../shared/ProgressBar';
+
+const STEP_SECONDS = 5;
+
+/** The bar and the time left. The bar becomes a slider once seeking is free. */
+export const Timeline = ({ playback: { state, seek } }: { playback: PlaybackControl }) => {
+    const position =
+        state.status === 'ended' ? film.seconds : Math.min(state.position, film.seconds);
+    const second = Math.floor(position);
+    const timeLeft = introStrings.timeLeft(film.seconds - second);
+    const bar = <ProgressBar share={position / film.seconds} />;
+    return (
+        <>
+            {state.unlocked ? (
+                <Adjustable
+                    label={introStrings.position}
+                    value={second}
+                    max={film.seconds}
+                    step={STEP_SECONDS}
+                    valueText={timeLeft}
+                    onChange={seek}
+                    style={styles.bar}
+                >
+                    {bar}
+                </Adjustable>
+            ) : (
+                <View
+                    accessible
+                    role="progressbar"
+                    aria-label={introStrings.position}
+                    aria-valuemin={0}
+                    aria-valuemax={film.seconds}
+                    aria-valuenow={second}
+                    aria-valuetext={timeLeft}
+                    style={styles.bar}
+                >
+                    {bar}
+                </View>
+            )}
+            <AppText size="caption" color="muted" inBar style={styles.time}>
+                {timeLeft}
+            </AppText>
+        </>
+    );
+};
+
+const styles = StyleSheet.create({
+    bar: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+    time: { flexShrink: 0, paddingLeft: space.sm },
+});
