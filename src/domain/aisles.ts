@@ -22,6 +22,9 @@ export const aisleTitles = (list: StoreList): string[] => {
     return titles;
 };
 
+export const aisleOf = (list: StoreList, name: string) =>
+    aisleTitles(list)[catalogOf(list.itemOrder).get(itemKey(name))?.position ?? -1] ?? '';
+
 /** The store's unplaced items that a change of its order to `itemOrder` has not given a place. */
 export const stillUnplaced = (store: Store, itemOrder: string[]): string[] => {
     if (store.unplaced.length === 0) return [];

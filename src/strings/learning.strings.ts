@@ -43,8 +43,9 @@ export const learningStrings = {
                     : `Have the ${counted(itemNames.length, 'item')} from ${first} to ${last} moved?`;
         }
     },
-    destination: ({ kind, place }: MoveOffer) =>
-        `New place: ${place.side} ${kind === 'aisle' ? 'the aisle with ' : ''}${place.itemName}`,
+    /** `aisle` holds the item that the offer's place names, and is empty if none does. */
+    destination: ({ kind, place }: MoveOffer, aisle: string) =>
+        `New place: ${place.side} ${kind === 'aisle' ? aisle || `the items with ${place.itemName}` : place.itemName}`,
     reason: ({ kind, evidence }: MoveOffer) =>
         `${when(evidence)} you picked ${PICKED[kind]} ${where(evidence.observation)}.`,
 };

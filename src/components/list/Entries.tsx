@@ -16,6 +16,7 @@ import { TOAST_ROOM } from '../shared/ToastHost';
 import { EntryRow } from './EntryRow';
 
 const SHOW_PICKED = {
+    look: 'soft' as const,
     label: listStrings.showPicked,
     onPress: () => changeSettings({ hidePicked: false }),
 };

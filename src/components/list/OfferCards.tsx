@@ -1,8 +1,10 @@
 import Route from 'lucide-react-native/icons/route';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { aisleOf } from '../../domain/aisles';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { acceptOffer, declineOffer } from '../../store/offers.store';
+import { useRecords } from '../../store/records.store';
 import type { Undo } from '../../store/undo.store';
 import { learningStrings } from '../../strings/learning.strings';
 import { tripStrings } from '../../strings/trips.strings';
@@ -29,6 +31,7 @@ interface Answer {
 /** The moves that a trip suggests. Each answer builds on the last, so the latest is undone first. */
 export const OfferCards = ({ storeId, offers }: { storeId: StoreId; offers: MoveOffer[] }) => {
     const colors = usePalette();
+    const store = useRecords(state => state[`store:${storeId}`]);
     const [answers, setAnswers] = useState<Answer[]>([]);
     const latest = answers.at(-1);
     useAnnouncement(latest?.result);
@@ -51,7 +54,11 @@ export const OfferCards = ({ storeId, offers }: { storeId: StoreId; offers: Move
                 <AppText role="status" size="label" color="muted">
                     {answer?.result ?? learningStrings.reason(offer)}
                 </AppText>
-                {!answer && <AppText size="label">{learningStrings.destination(offer)}</AppText>}
+                {!answer && (
+                    <AppText size="label">
+                        {learningStrings.destination(offer, aisleOf(store, offer.place.itemName))}
+                    </AppText>
+                )}
                 {!answer && (
                     <PillRow>
                         {REPLIES.map(({ look, label, result, act }) => (

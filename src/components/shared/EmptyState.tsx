@@ -3,13 +3,13 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { space } from '../../theme/spacing';
 import { AppText } from './AppText';
 import { Emblem } from './Emblem';
-import { Pill, type Action } from './Pill';
+import { Pill, type PillProps } from './Pill';
 
 interface EmptyStateProps {
     icon: LucideIcon;
     title: string;
     detail?: string;
-    action: Action;
+    action: PillProps;
 }
 
 export const EmptyState = ({ icon, title, detail, action }: EmptyStateProps) => (

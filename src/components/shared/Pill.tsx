@@ -18,7 +18,7 @@ export interface Action {
     onPress: () => void;
 }
 
-interface PillProps extends Action {
+export interface PillProps extends Action {
     look?: Exclude<keyof typeof INK, 'disabled'>;
     icon?: LucideIcon;
     disabled?: boolean;

@@ -9,6 +9,7 @@ import { StayAwake } from '../../components/shared/StayAwake';
 import { hapticsService } from '../../services/device/haptics.service';
 import { currentOffers } from '../../store/offers.store';
 import { openOverlay } from '../../store/overlay.store';
+import { useRecords } from '../../store/records.store';
 import { useHasPicked } from '../../store/selections.store';
 import { useActiveStore, useSetting } from '../../store/settings.store';
 import { dismissToast } from '../../store/toast.store';
@@ -19,6 +20,7 @@ export const ListScreen = () => {
     const navigation = useNavigation();
     const store = useActiveStore();
     const hasPicked = useHasPicked(store.id);
+    const hasAll = useRecords(state => state[`selections:${store.id}`].every(one => one.picked));
     const keepAwake = useSetting('keepAwake');
     const isFocused = useIsFocused();
 
@@ -41,7 +43,12 @@ export const ListScreen = () => {
             header={<ListHeader store={store} />}
             footer={
                 hasPicked && (
-                    <Pill look="soft" icon={Flag} label={tripStrings.finish} onPress={finish} />
+                    <Pill
+                        look={hasAll ? 'main' : 'soft'}
+                        icon={Flag}
+                        label={tripStrings.finish}
+                        onPress={finish}
+                    />
                 )
             }
         >
