@@ -5,17 +5,11 @@ import type { Item } from '../../domain/catalog';
 import { useShownItems } from '../../hooks/useShownItems';
 import { usePicking } from '../../store/picking.store';
 import { useSetting } from '../../store/settings.store';
-import { mainStrings } from '../../strings/main.strings';
-import { space } from '../../theme/spacing';
-import { AppText } from '../shared/AppText';
 import { LongList, type LongListRef } from '../shared/LongList';
-import { TOAST_ROOM } from '../shared/ToastHost';
-import { AddItemRow } from './AddItemRow';
 import { LiveItemRow } from './ItemRow';
 import { LetterRail, type LetterRailRef } from './LetterRail';
+import { hasRail, listTrimmings } from './listTrimmings';
 import { FOLD } from './MainHeader';
-
-const FEWEST_ITEMS_FOR_A_RAIL = 20;
 
 // A browser takes any scroll for a drag, even the one that brings a field into view.
 const KEYBOARD_DISMISS = Platform.OS === 'web' ? 'none' : 'on-drag';
@@ -29,7 +23,8 @@ export const ItemList = ({ folded, onSelected }: ItemListProps) => {
     const storeId = useSetting('activeStoreId');
     const query = usePicking(state => state.query.trim());
     const filter = usePicking(state => state.filter.name);
-    const { matches, near } = useShownItems(storeId);
+    const found = useShownItems(storeId);
+    const { matches } = found;
     const list = useRef<LongListRef<Item>>(null);
     const rail = useRef<LetterRailRef>(null);
     const [scroll] = useState({ offset: 0, revealed: 0 });
@@ -59,11 +54,9 @@ export const ItemList = ({ folded, onSelected }: ItemListProps) => {
         [storeId, onSelected],
     );
 
-    const remark = near ? mainStrings.nearMatches : matches.length === 0 && mainStrings.noMatches;
-
     return (
         <View style={styles.body}>
-            {query === '' && matches.length >= FEWEST_ITEMS_FOR_A_RAIL && (
+            {hasRail(query, found) && (
                 <LetterRail
                     ref={rail}
                     items={matches}
@@ -75,12 +68,11 @@ export const ItemList = ({ folded, onSelected }: ItemListProps) => {
                 />
             )}
             <LongList
+                {...listTrimmings(storeId, query, found)}
                 ref={list}
                 data={matches}
                 renderItem={renderItem}
                 keyboardDismissMode={KEYBOARD_DISMISS}
-                showsVerticalScrollIndicator={false}
-                contentContainerStyle={styles.content}
                 onCommitLayoutEffect={keepCommentInView}
                 scrollEventThrottle={16}
                 onScroll={({ nativeEvent }) => {
@@ -88,14 +80,6 @@ export const ItemList = ({ folded, onSelected }: ItemListProps) => {
                     folded.set(Math.max(0, Math.min(FOLD, scroll.offset)));
                     rail.current?.follow(list.current?.getFirstVisibleIndex() ?? 0);
                 }}
-                ListHeaderComponent={
-                    remark ? (
-                        <AppText role="status" size="caption" color="muted" style={styles.remark}>
-                            {remark}
-                        </AppText>
-                    ) : null
-                }
-                ListFooterComponent={query ? <AddItemRow storeId={storeId} query={query} /> : null}
             />
         </View>
     );
@@ -103,6 +87,4 @@ export const ItemList = ({ folded, onSelected }: ItemListProps) => {
 
 const styles = StyleSheet.create({
     body: { flex: 1 },
-    content: { paddingTop: FOLD, paddingBottom: TOAST_ROOM },
-    remark: { padding: space.md },
 });
