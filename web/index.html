@@ -8,6 +8,19 @@
         <title>Aislewalk</title>
         <link rel="icon" href="/favicon.svg" type="image/svg+xml" />
         <link rel="apple-touch-icon" href="/apple-touch-icon.png" />
+        <!-- Fetched alongside the script, so that the first rows are laid out once. -->
+        <link
+            rel="preload"
+            as="font"
+            href="../src/assets/fonts/NotoSansMono-Regular.ttf"
+            crossorigin
+        />
+        <link
+            rel="preload"
+            as="font"
+            href="../src/assets/fonts/NotoSansMono-Bold.ttf"
+            crossorigin
+        />
         <link rel="stylesheet" href="./page.css" />
     </head>
     <body>

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { RecordKey, RecordKind, Records, StoreId } from '../types/records';
+import type { ListView, RecordKey, RecordKind, Records, StoreId, Tick } from '../types/records';
 import {
     MAX_COMMENT_LENGTH,
     MAX_ITEMS,
@@ -18,7 +18,17 @@ const fits = (text: string, max: number) => text.length <= max || lengthOf(text)
 const isLine = (text: unknown, max = MAX_LINE_LENGTH): text is string =>
     typeof text === 'string' && text.trim() !== '' && !text.includes('\n') && fits(text, max);
 
-// One check for the whole array: a schema for each of 4,000 items would slow every launch.
+// z.string().datetime() would build this pattern again for each value.
+const TIME = z.datetimeRegex({ offset: true });
+
+const isTime = (text: unknown) => typeof text === 'string' && TIME.test(text);
+const isComment = (text: unknown) => typeof text === 'string' && fits(text, MAX_COMMENT_LENGTH);
+const isView = (value: unknown) => value === 'store' || value === 'alpha';
+const isTick = (tick: Partial<Record<keyof Tick, unknown>> | null) =>
+    isLine(tick?.itemName) && isComment(tick.comment) && isTime(tick.at) && isView(tick.view);
+
+// One check for a whole array: a schema for each of thousands of entries would slow every launch.
+const ticks = z.custom<Tick[]>(value => Array.isArray(value) && value.every(isTick));
 const items = z.custom<string[]>(
     value =>
         Array.isArray(value) &&
@@ -28,10 +38,10 @@ const items = z.custom<string[]>(
 const itemName = z.custom<string>(value => isLine(value));
 const storeName = z.custom<string>(value => isLine(value, MAX_NAME_LENGTH));
 const hashText = z.custom<string>(value => isLine(value) && !isItem(value));
-const comment = z.string().refine(text => fits(text, MAX_COMMENT_LENGTH));
+const comment = z.custom<string>(isComment);
 const storeId = z.custom<StoreId>(value => STORE_IDS.some(id => id === value));
-const view = z.enum(['store', 'alpha']);
-export const time = z.string().datetime({ offset: true });
+const view = z.custom<ListView>(isView);
+export const time = z.custom<string>(isTime);
 
 type Schema<Key extends RecordKey> = z.ZodType<Records[Key], z.ZodTypeDef, unknown>;
 
@@ -76,14 +86,7 @@ const ofStore: { [Kind in RecordKind]: Schema<`${Kind}:1`> } = {
         }),
     ),
     trips: z.object({
-        trips: z
-            .array(
-                z.object({
-                    finishedAt: time,
-                    ticks: z.array(z.object({ itemName, comment, at: time, view })),
-                }),
-            )
-            .max(MAX_TRIPS),
+        trips: z.array(z.object({ finishedAt: time, ticks })).max(MAX_TRIPS),
         settled: z.array(z.object({ itemName, at: time })),
     }),
 };

@@ -36,7 +36,7 @@ export const searchKey = (text: string): string =>
               .replace(ACCENTS, '')
               .replace(/[^ -~]/g, character => PLAIN.get(character) ?? character);
 
-const searchKeysOf = oncePer((entries: readonly Searchable[]) =>
+export const searchKeysOf = oncePer((entries: readonly Searchable[]) =>
     entries.map(entry => searchKey(entry.name)),
 );
 

@@ -1,4 +1,5 @@
-import { useMemo } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useDeferredValue, useMemo } from 'react';
 import { alphabetical } from '../domain/alphabet';
 import { byItem, type Item } from '../domain/catalog';
 import { search, type Found } from '../domain/search';
@@ -7,9 +8,16 @@ import { usePicking } from '../store/picking.store';
 import { records, useRecords } from '../store/records.store';
 import type { StoreId } from '../types/records';
 
+/** While another screen covers Main, that screen shows a change first and Main follows. */
+const useItemOrder = (id: StoreId) => {
+    const itemOrder = useRecords(state => state[`store:${id}`].itemOrder);
+    const earlier = useDeferredValue(itemOrder);
+    return useNavigation().isFocused() ? itemOrder : earlier;
+};
+
 /** Main's rows. A search looks through the whole store, whichever filter is on. */
 export const useShownItems = (id: StoreId): Found<Item> => {
-    const itemOrder = useRecords(state => state[`store:${id}`].itemOrder);
+    const itemOrder = useItemOrder(id);
     const query = usePicking(state => state.query.trim());
     const filter = usePicking(state => state.filter);
     return useMemo(() => {

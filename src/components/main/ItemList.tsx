@@ -3,13 +3,16 @@ import { Platform, StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 import type { Item } from '../../domain/catalog';
 import { useShownItems } from '../../hooks/useShownItems';
+import { useWarmStores } from '../../hooks/useWarmStores';
 import { usePicking } from '../../store/picking.store';
 import { useSetting } from '../../store/settings.store';
+import { size } from '../../theme/spacing';
 import { LongList, type LongListRef } from '../shared/LongList';
 import { LiveItemRow } from './ItemRow';
 import { LetterRail, type LetterRailRef } from './LetterRail';
 import { hasRail, listTrimmings } from './listTrimmings';
 import { FOLD } from './MainHeader';
+import { RowSlot } from './RowSlot';
 
 // A browser takes any scroll for a drag, even the one that brings a field into view.
 const KEYBOARD_DISMISS = Platform.OS === 'web' ? 'none' : 'on-drag';
@@ -28,6 +31,7 @@ export const ItemList = ({ folded, onSelected }: ItemListProps) => {
     const list = useRef<LongListRef<Item>>(null);
     const rail = useRef<LetterRailRef>(null);
     const [scroll] = useState({ offset: 0, revealed: 0 });
+    useWarmStores();
 
     useLayoutEffect(() => {
         if (scroll.offset !== 0) list.current?.scrollToTop();
@@ -48,9 +52,15 @@ export const ItemList = ({ folded, onSelected }: ItemListProps) => {
     };
 
     const renderItem = useCallback(
-        ({ item }: { item: Item }) => (
-            <LiveItemRow storeId={storeId} item={item} onSelected={onSelected} />
-        ),
+        ({ item, index }: { item: Item; index: number }) => {
+            // This counts the part behind the header, which covers what hiding the filters adds.
+            const room = list.current?.getWindowSize().height ?? Infinity;
+            return (
+                <RowSlot index={index} belowFirstScreen={index * size.bar >= room}>
+                    <LiveItemRow storeId={storeId} item={item} onSelected={onSelected} />
+                </RowSlot>
+            );
+        },
         [storeId, onSelected],
     );
 

@@ -2,7 +2,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
 import type { ColorName } from '../../theme/colors';
 import { radius, shadow } from '../../theme/spacing';
-import { themed, usePalette } from '../../theme/themed';
+import { themed } from '../../theme/themed';
+import { Glyph } from './Glyph';
 import { Tappable, type TappableProps } from './Tappable';
 
 interface IconButtonProps extends Omit<TappableProps, 'children' | 'style'> {
@@ -12,11 +13,10 @@ interface IconButtonProps extends Omit<TappableProps, 'children' | 'style'> {
     round?: boolean;
 }
 
-export const IconButton = ({ icon: Icon, color, round, ...rest }: IconButtonProps) => {
+export const IconButton = ({ icon, color, round, ...rest }: IconButtonProps) => {
     const styles = useStyles();
-    const colors = usePalette();
     const ink = rest.on ? 'accent' : (color ?? (round ? 'text' : 'muted'));
-    const glyph = <Icon size={22} color={colors[ink]} />;
+    const glyph = <Glyph icon={icon} size={22} color={ink} />;
     return (
         <Tappable {...rest} style={styles.target}>
             {round ? <View style={[styles.disc, rest.on && styles.on]}>{glyph}</View> : glyph}

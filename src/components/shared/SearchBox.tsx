@@ -4,8 +4,9 @@ import type { Ref } from 'react';
 import { View, type TextInput } from 'react-native';
 import { commonStrings } from '../../strings/common.strings';
 import { radius, size, space } from '../../theme/spacing';
-import { themed, usePalette } from '../../theme/themed';
+import { themed } from '../../theme/themed';
 import { BAR_TEXT_SCALE, textMetrics } from '../../theme/typography';
+import { Glyph } from './Glyph';
 import { IconButton } from './IconButton';
 import { Input } from './Input';
 
@@ -20,7 +21,6 @@ interface SearchBoxProps {
 
 export const SearchBox = ({ onHeader, ...field }: SearchBoxProps) => {
     const styles = useStyles();
-    const colors = usePalette();
     return (
         <View style={styles.box}>
             <Input
@@ -36,7 +36,7 @@ export const SearchBox = ({ onHeader, ...field }: SearchBoxProps) => {
                 ]}
             />
             <View style={styles.lens}>
-                <Search size={20} color={colors.muted} />
+                <Glyph icon={Search} size={20} color="muted" />
             </View>
             {field.value !== '' && (
                 <View style={styles.clear}>

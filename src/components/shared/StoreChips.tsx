@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { STORE_IDS } from '../../domain/limits';
 import { hapticsService } from '../../services/device/haptics.service';
@@ -23,7 +23,7 @@ interface StoreChipProps extends StoreChipsProps {
     active: boolean;
 }
 
-const Count = ({ id }: { id: StoreId }) => {
+const Count = memo(({ id }: { id: StoreId }) => {
     const styles = useStyles();
     const count = useSelectedCount(id);
     return (
@@ -42,9 +42,9 @@ const Count = ({ id }: { id: StoreId }) => {
             </View>
         )
     );
-};
+});
 
-const StoreChip = ({ id, active, onChoose, onHeader }: StoreChipProps) => {
+const StoreChip = memo(({ id, active, onChoose, onHeader }: StoreChipProps) => {
     const styles = useStyles();
     const name = useRecords(state => state[`store:${id}`].name);
     const looks = onHeader
@@ -64,7 +64,7 @@ const StoreChip = ({ id, active, onChoose, onHeader }: StoreChipProps) => {
             </View>
         </Tappable>
     );
-};
+});
 
 /** The four stores by name. Long names scroll sideways, with the active store kept in view. */
 export const StoreChips = (props: StoreChipsProps) => {
