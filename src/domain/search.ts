@@ -36,8 +36,16 @@ export const searchKey = (text: string): string =>
               .replace(ACCENTS, '')
               .replace(/[^ -~]/g, character => PLAIN.get(character) ?? character);
 
+interface Key {
+    text: string;
+    words: string[];
+}
+
 export const searchKeysOf = oncePer((entries: readonly Searchable[]) =>
-    entries.map(entry => searchKey(entry.name)),
+    entries.map(({ name }): Key => {
+        const text = searchKey(name);
+        return { text, words: text.split(/[\s("/-]+/) };
+    }),
 );
 
 /** Whether `text` starts with `typed`, give or take one wrong, missing, extra or swapped letter. */
@@ -53,18 +61,15 @@ const startsNearly = (text: string, typed: string) => {
     );
 };
 
-const wordsOf = (key: string) => key.split(/[\s("/-]+/);
-
-const holds = (key: string, word: string) => key.includes(word);
+const holds = (key: Key, word: string) => key.text.includes(word);
 
 // "mo" is on its way to mozzarella, not to almonds or salmon.
-const holdsPlainly = (key: string, word: string) =>
-    holds(key, word) && (!INITIALS.test(word) || wordsOf(key).some(part => part.startsWith(word)));
+const holdsPlainly = (key: Key, word: string) =>
+    holds(key, word) && (!INITIALS.test(word) || key.words.some(part => part.startsWith(word)));
 
-const holdsNearly = (key: string, word: string) =>
+const holdsNearly = (key: Key, word: string) =>
     holds(key, word) ||
-    (word.length >= SHORTEST_WORD_WITH_A_SLIP &&
-        wordsOf(key).some(part => startsNearly(part, word)));
+    (word.length >= SHORTEST_WORD_WITH_A_SLIP && key.words.some(part => startsNearly(part, word)));
 
 export interface Found<Entry> {
     matches: readonly Entry[];
@@ -81,7 +86,8 @@ export const search = <Entry extends Searchable>(
     if (!words) return { matches: entries, near: false };
     const keys = searchKeysOf(entries);
     for (const test of [holdsPlainly, holds, holdsNearly]) {
-        const matches = entries.filter((_, at) => words.every(word => test(keys[at] ?? '', word)));
+        const passes = keys.map(key => words.every(word => test(key, word)));
+        const matches = entries.filter((_, at) => passes[at]);
         if (matches.length > 0) return { matches, near: test === holdsNearly };
     }
     return { matches: [], near: false };
