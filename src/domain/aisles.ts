@@ -25,15 +25,17 @@ export const aisleTitles = (list: StoreList): string[] => {
 export const aisleOf = (list: StoreList, name: string) =>
     aisleTitles(list)[catalogOf(list.itemOrder).get(itemKey(name))?.position ?? -1] ?? '';
 
-/** The store's unplaced items that a change of its order to `itemOrder` has not given a place. */
-export const stillUnplaced = (store: Store, itemOrder: string[]): string[] => {
+/** The store's unplaced items that its new `list` has neither moved nor put under a new heading. */
+export const stillUnplaced = (store: Store, list: StoreList): string[] => {
     if (store.unplaced.length === 0) return [];
+    const { itemOrder } = list;
+    const [oldAisles, aisles] = [new Set(['', ...aisleTitles(store)]), aisleTitles(list)];
     const waiting = new Set(store.unplaced.map(itemKey));
     const lastPlaced = itemOrder.findLastIndex(name => !waiting.has(itemKey(name)));
     return Array.from(waiting).flatMap(key => {
         const before = catalogOf(store.itemOrder).get(key);
         const now = catalogOf(itemOrder).get(key);
-        if (!before || !now) return [];
+        if (!before || !now || !oldAisles.has(aisles[now.position] ?? '')) return [];
         const stayed = itemOrder[now.position - 1] === store.itemOrder[before.position - 1];
         return stayed || now.position > lastPlaced ? [now.name] : [];
     });

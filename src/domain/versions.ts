@@ -1,32 +1,37 @@
-import type { Store, Version, VersionReason } from '../types/records';
+import type { Store, StoreList, Version, VersionReason } from '../types/records';
 import { parseText, toText } from './lines';
 import { oncePer } from './memo';
 
-const MAX_MAJOR_VERSIONS = 10;
-const MAX_MINOR_VERSIONS = 3;
-// Keeps four full stores inside a browser's 5 MB of storage.
-const MAX_MAJOR_CHARACTERS = 300_000;
+// Each kind has its own allowance, so no amount of one pushes out another.
+const MOST_VERSIONS = { replaced: 5, cut: 5, typed: 3 };
+// For each kind. It keeps four full stores inside a browser's 5 MB of storage.
+const MOST_CHARACTERS = 160_000;
 const LINES_THAT_MATTER = 3;
 
 export const listOf = oncePer((version: Version) => parseText(version.text).list);
 
 /** Whether going from one list text to the next drops more than ordinary typing does. */
-export const losesMuch = (before: string, after: string) => {
+const losesMuch = (before: string, after: string) => {
     const kept = new Set(after.split('\n'));
     return before.split('\n').filter(line => !kept.has(line)).length >= LINES_THAT_MATTER;
 };
 
-/** Versions left by ordinary typing have their own allowance, so they push out no others. */
+/** Whether an edit drops most of the list, or lines that the newest version does not hold. */
+export const dropsUnkeptWork = (list: StoreList, next: StoreList, [newest]: Version[]) => {
+    const dropsMost = next.itemOrder.length < list.itemOrder.length / 2;
+    const safe = dropsMost ? '' : (newest?.text ?? '');
+    return losesMuch(toText(list), `${toText(next)}\n${safe}`);
+};
+
 const bounded = (versions: Version[], currentText: string) => {
-    let [major, minor, characters] = [0, 0, 0];
+    const counts = { replaced: 0, cut: 0, typed: 0 };
+    const characters = { ...counts };
     return versions.filter(({ reason, text }, index) => {
-        if (reason === 'edit' && !losesMuch(text, versions[index - 1]?.text ?? currentText)) {
-            minor += 1;
-            return minor <= MAX_MINOR_VERSIONS;
-        }
-        major += 1;
-        characters += text.length;
-        return major <= MAX_MAJOR_VERSIONS && characters <= MAX_MAJOR_CHARACTERS;
+        const edit = losesMuch(text, versions[index - 1]?.text ?? currentText) ? 'cut' : 'typed';
+        const kind = reason === 'edit' ? edit : 'replaced';
+        counts[kind] += 1;
+        characters[kind] += text.length;
+        return counts[kind] <= MOST_VERSIONS[kind] && characters[kind] <= MOST_CHARACTERS;
     });
 };
 

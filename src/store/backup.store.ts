@@ -4,16 +4,19 @@ import { STORE_IDS } from '../domain/limits';
 import { toText } from '../domain/lines';
 import { mergeVersions } from '../domain/versions';
 import { timestamp } from '../services/core/clock.service';
+import { endBout } from './lists.store';
 import { commit, records, useStorageHealth } from './records.store';
 import { undoable, type Undo } from './undo.store';
 import { keepVersion } from './versions.store';
 
 /** It takes longer than a toast lasts to see that a backup was the wrong one. */
-export const useLastRestore = create<{ undo: Undo | null }>(() => ({ undo: null }));
+export const useRestores = create<{ undos: Undo[] }>(() => ({ undos: [] }));
 
-export const undoRestore = () => {
-    useLastRestore.getState().undo?.();
-    useLastRestore.setState({ undo: null });
+/** Takes back the latest restores; with no count, all that were made since the app was opened. */
+export const undoRestores = (count = Infinity) => {
+    const { undos } = useRestores.getState();
+    undos.slice(0, count).forEach(undo => undo());
+    useRestores.setState({ undos: undos.slice(count) });
 };
 
 export const backupText = () => writeBackup({ createdAt: timestamp(), records: records() });
@@ -29,9 +32,10 @@ export const restoreBackup = ({ records: restored }: Backup): boolean => {
             next[key] = mergeVersions(records()[key], restored[key], text);
         }
         commit(next);
+        STORE_IDS.forEach(endBout);
     });
     const isStored = !useStorageHealth.getState().unsaved;
-    if (isStored) useLastRestore.setState({ undo });
+    if (isStored) useRestores.setState(({ undos }) => ({ undos: [undo, ...undos] }));
     else undo();
     return isStored;
 };

@@ -1,6 +1,6 @@
 import { stillUnplaced } from '../domain/aisles';
-import { asOneLine, toText } from '../domain/lines';
-import { losesMuch } from '../domain/versions';
+import { asOneLine } from '../domain/lines';
+import { dropsUnkeptWork } from '../domain/versions';
 import { timestamp } from '../services/core/clock.service';
 import type { Store, StoreId, StoreList, VersionReason } from '../types/records';
 import { commit, records } from './records.store';
@@ -20,15 +20,16 @@ export const updateStore = (id: StoreId, changes: Partial<Store>) =>
 export const renameStore = (id: StoreId, name: string) =>
     updateStore(id, { name: asOneLine(name) });
 
-/** Saves one edit. A version is kept before each bout of them, and before any that drops much. */
+/** Saves one edit. A version is kept before each bout of them, and before a slip. */
 export const editList = (id: StoreId, list: StoreList) => {
     const store = records()[`store:${id}`];
     const pause = Date.now() - Date.parse(store.updatedAt);
     const startsBout = store.itemOrder !== lastEdited || pause > PAUSE_THAT_ENDS_A_BOUT_MS;
-    if (startsBout || losesMuch(toText(store), toText(list))) keepVersion(id, 'edit', list);
+    if (startsBout || dropsUnkeptWork(store, list, records()[`versions:${id}`]))
+        keepVersion(id, 'edit', list);
     const { itemOrder, hashLines } = list;
     lastEdited = itemOrder;
-    updateStore(id, { itemOrder, hashLines, unplaced: stillUnplaced(store, itemOrder) });
+    updateStore(id, { itemOrder, hashLines, unplaced: stillUnplaced(store, list) });
 };
 
 /** Keeps the finished list too, so that it is the one offered if its record is ever damaged. */

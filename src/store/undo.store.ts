@@ -1,5 +1,5 @@
 import { keyOf } from '../domain/catalog';
-import { STORE_IDS } from '../domain/limits';
+import { MAX_TRIPS, STORE_IDS } from '../domain/limits';
 import { toText } from '../domain/lines';
 import { revertEntries, revertFields, revertValue, stagesOf, type Stages } from '../domain/undo';
 import type { RecordKey, Records, Store, TripLog } from '../types/records';
@@ -22,7 +22,7 @@ const revertLog = (stages: Stages<TripLog>): TripLog => ({
     trips: revertEntries(
         stagesOf(stages, log => log.trips),
         trip => trip.finishedAt,
-    ),
+    ).slice(-MAX_TRIPS),
     settled: revertEntries(
         stagesOf(stages, log => log.settled),
         keyOf,

@@ -10,8 +10,8 @@ const BACKUP = readFileSync('test/fixtures/backup-1.json', 'utf8');
 const onDisk = () =>
     Object.fromEntries([...storage.disk.keys()].map(key => [key, storage.read(key)]));
 
-const chooseBackup = async text => {
-    await app.launch({ stores: { 3: { lines: ['tea'], selected: ['tea'] } } });
+const chooseBackup = async (text, stores) => {
+    await app.launch({ stores: { ...stores, 3: { lines: ['tea'], selected: ['tea'] } } });
     offerFile({ name: 'backup.json', text });
     await app.press('Settings', 'Restore a backup');
 };
@@ -65,6 +65,27 @@ test.each([
     await app.wait(pause);
     await app.press(undo);
     expect(onDisk()).toMatchObject(before);
+});
+
+test('going back after two restores and a trip gives valid data, and what was there', async () => {
+    await chooseBackup(BACKUP, { 2: { lines: ['jam'], trips: Array(50).fill(['jam']) } });
+    await app.press('Restore');
+    offerFile({ name: 'backup.json', text: BACKUP });
+    await app.press('Restore a backup', 'Restore', 'Back', 'List', 'Finish trip', 'Done', 'Back');
+    await app.press('Settings', /^Go back to what I had/);
+    await app.restart();
+    expect(app.rows()).toEqual(['jam']);
+    expect(storage.read('trips:2').trips).toHaveLength(50);
+    expect(storage.read('selections:3')).toMatchObject([{ itemName: 'tea' }]);
+});
+
+test('a list damaged after a restore is offered as it was restored', async () => {
+    await chooseBackup(BACKUP, { 2: { lines: ['jam'] } });
+    await app.press('Restore');
+    storage.disk.set('store:2', '{');
+    await app.restart();
+    await app.press('Restore');
+    expect(app.savedOrder()).toEqual(['bananas', 'Äpfel', 'milk', 'figs']);
 });
 
 test('a restore that cannot be stored changes nothing', async () => {

@@ -145,6 +145,24 @@ describe('earlier versions', () => {
         expect(storage.read('versions:2')).toMatchObject([{ text: 'bread' }]);
     });
 
+    test.each([
+        ['one sitting', 0, ['clear', 'edit']],
+        ['many', 3_600_000, ['clear', ...Array(5).fill('edit')]],
+    ])('outlast cut after cut in %s', async (_, pause, reasons) => {
+        await openSetup(['tea']);
+        await app.press('Clear store', 'Clear');
+        for (let left = 90; left >= 54; left -= 3) {
+            jest.setSystemTime(Date.now() + pause);
+            await typeAndPause(numberedItems(left).join('\n'));
+        }
+        expect(
+            storage
+                .read('versions:2')
+                .map(version => version.reason)
+                .reverse(),
+        ).toEqual(reasons);
+    });
+
     test('are bounded, and ordinary typing pushes no useful one out', async () => {
         await openSetup(WALKED);
         for (let bout = 1; bout <= 25; bout += 1) {

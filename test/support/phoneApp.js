@@ -12,6 +12,7 @@ import { permissions } from '../standins/nativePermissions';
 import { voice } from '../standins/nativeVoice';
 import { rowName } from './rowName.mjs';
 import { App } from '../../App';
+import { useRestores } from '../../src/store/backup.store';
 import { useStorageHealth } from '../../src/store/records.store';
 
 jest.mock('react-native-mmkv', () => {
@@ -48,7 +49,9 @@ beforeEach(() => {
 export const wait = ms => act(() => jest.advanceTimersByTimeAsync(ms));
 
 const start = async () => {
+    // These two outlive the React tree, but not the process.
     useStorageHealth.setState({ unsaved: false });
+    useRestores.setState({ undos: [] });
     render(<App />);
     await wait(50);
 };

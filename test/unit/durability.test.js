@@ -4,7 +4,7 @@ import { STORE_IDS } from '../../src/domain/limits';
 import { fromLines, parseText } from '../../src/domain/lines';
 import { backupText, restoreBackup } from '../../src/store/backup.store';
 import { addItem, renameItem } from '../../src/store/items.store';
-import { editList, renameStore, replaceList } from '../../src/store/lists.store';
+import { editList, endBout, renameStore, replaceList } from '../../src/store/lists.store';
 import { openRecords, records, save, useStorageHealth } from '../../src/store/records.store';
 import * as selections from '../../src/store/selections.store';
 import { finishTrip } from '../../src/store/trips.store';
@@ -183,16 +183,27 @@ test('any state comes back from its backup on a new device', () => {
     const anyText = fc
         .array(fc.string({ unit: 'binary', maxLength: 70 }))
         .map(all => all.join('\n'));
+    // A restore keeps each list as a version afresh, which renews that one version's date.
+    const undated = all => ({
+        ...all,
+        ...Object.fromEntries(
+            STORE_IDS.map(id => [
+                `versions:${id}`,
+                all[`versions:${id}`].map((one, index) => (index ? one : one.text)),
+            ]),
+        ),
+    });
     const roundTrip = (steps, text) => {
         freshInstall();
         const model = observed();
         steps.forEach(step => ACTIONS[step.action](step, model[step.id - 1], model));
         replaceList(4, parseText(`## ${text}`).list, 'import');
-        const [original, file] = [records(), backupText()];
+        STORE_IDS.forEach(endBout);
+        const [original, file] = [undated(records()), backupText()];
         freshInstall();
         restoreBackup(readBackup(file));
         openRecords();
-        expect(records()).toEqual(original);
+        expect(undated(records())).toEqual(original);
     };
     const steps = fc.array(anyStep, { minLength: 20, maxLength: 60 });
     fc.assert(fc.property(steps, anyText, roundTrip), { seed: 11, numRuns: 100 });

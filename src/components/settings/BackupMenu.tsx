@@ -6,7 +6,7 @@ import { readBackup, type Backup } from '../../domain/backup';
 import { MAX_BACKUP_FILE_BYTES } from '../../domain/limits';
 import { timestamp } from '../../services/core/clock.service';
 import { fileService } from '../../services/device/file.service';
-import { backupText, restoreBackup, undoRestore, useLastRestore } from '../../store/backup.store';
+import { backupText, restoreBackup, undoRestores, useRestores } from '../../store/backup.store';
 import { openOverlay } from '../../store/overlay.store';
 import { toast } from '../../store/toast.store';
 import { fileStrings } from '../../strings/files.strings';
@@ -29,13 +29,15 @@ const backUp = async () => {
     if (result === 'failed') toast(settingsStrings.backupFailed);
 };
 
-const undo = () => {
-    undoRestore();
+const goBack = () => {
+    undoRestores();
     toast(settingsStrings.restoreUndone);
 };
 
 const restore = (backup: Backup) =>
-    restoreBackup(backup) ? toast(settingsStrings.restored, undo) : refuse(settingsStrings.noRoom);
+    restoreBackup(backup)
+        ? toast(settingsStrings.restored, () => undoRestores(1))
+        : refuse(settingsStrings.noRoom);
 
 const chooseBackup = async () => {
     const file = await fileService.open(BACKUP_FILE);
@@ -54,8 +56,8 @@ export const BackupMenu = () => (
             label={settingsStrings.restore}
             onPress={() => void chooseBackup()}
         />
-        {useLastRestore(last => last.undo !== null) && (
-            <MenuRow {...settingsStrings.takeBack} icon={Undo2} onPress={undo} trailing={false} />
+        {useRestores(({ undos }) => undos.length > 0) && (
+            <MenuRow {...settingsStrings.takeBack} icon={Undo2} onPress={goBack} trailing={false} />
         )}
     </Menu>
 );
