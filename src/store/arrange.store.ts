@@ -14,12 +14,14 @@ interface Arranging {
     chosen: ReadonlySet<string>;
     folded: ReadonlySet<string>;
     steps: Step[];
+    hasChanged: boolean;
 }
 
 export const useArranging = create<Arranging>(() => ({
     chosen: new Set(),
     folded: new Set(),
     steps: [],
+    hasChanged: false,
 }));
 
 export const setRows = (which: 'chosen' | 'folded', keys: Iterable<string>) =>
@@ -35,6 +37,7 @@ export const toggleRow = (which: 'chosen' | 'folded', key: string) => {
 export const recordStep = (id: StoreId, undo: Undo) =>
     useArranging.setState(({ steps }) => ({
         chosen: new Set(),
+        hasChanged: true,
         steps: [...steps, { undo, itemOrder: records()[`store:${id}`].itemOrder }],
     }));
 

@@ -20,6 +20,7 @@ export const arrangeStrings = {
     reverse: 'Reverse route',
     reversed: 'The route now starts at the other entrance',
     undo: 'Undo change',
+    nothingToUndo: 'There is nothing more to undo',
     undone: 'Change undone',
     removeItems: (count: number) => `Remove ${counted(count, 'item')}`,
     chooseNone: 'Deselect all',

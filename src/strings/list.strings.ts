@@ -10,6 +10,7 @@ export const listStrings = {
     missing,
     progressLabel: 'Picked',
     progress: (picked: number, total: number) => `${figure(picked)} of ${figure(total)}`,
+    hint: 'Tap each item as you pick it up',
     hidePicked: 'Hide picked',
     allPicked: 'Everything is picked.',
     showPicked: 'Show picked',

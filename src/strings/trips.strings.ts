@@ -9,6 +9,7 @@ export const tripStrings = {
             ? `${first} stays on your list`
             : `${first} and ${figure(others.length)} more stay on your list`;
     },
+    recorded: 'Trip finished',
     done: 'Done',
     accept: 'Move it',
     decline: 'Leave it',

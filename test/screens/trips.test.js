@@ -57,6 +57,14 @@ test('Finish trip records the ticks in order, keeps the rest, and can be undone'
     expect(app.shows('2 of 3')).toBe(true);
 });
 
+test('backing out of a finished trip’s sheet still offers Undo', async () => {
+    await launchWith({ selected: ['apples', 'bread'] });
+    await shop(['apples']);
+    await app.pressSystemBack();
+    await app.press('Undo');
+    expect(app.row('apples')).toBeChecked();
+});
+
 test('only the last 50 trips are kept', async () => {
     await launchWith({ trips: [['dates'], ...Array(49).fill(['bread'])], selected: ['eggs'] });
     await shop(['eggs']);

@@ -8,8 +8,11 @@ export const centreOf = async locator => {
 /** Puts a finger on the screen. Playwright's own touchscreen can only tap. */
 export const finger = async (page, { x, y }) => {
     const devtools = await page.context().newCDPSession(page);
+    // Stamped as a touchscreen would. On a busy machine, real times would read as a resting finger.
+    let timestamp = Date.now() / 1000;
     const send = async (type, touchPoints) => {
-        await devtools.send('Input.dispatchTouchEvent', { type, touchPoints });
+        timestamp += 1 / 60;
+        await devtools.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp });
         await page.evaluate(() => new Promise(requestAnimationFrame));
     };
     await send('touchStart', [{ x, y }]);

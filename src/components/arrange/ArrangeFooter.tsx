@@ -15,18 +15,20 @@ import type { Store } from '../../types/records';
 import { ToolRow } from '../shared/ToolRow';
 import { askForAisle, askWhereToMove, removeRows, reverse } from './arrangeSteps';
 
-const undo = () => {
-    undoStep();
-    toast(arrangeStrings.undone);
-};
-
 export const ArrangeFooter = ({ store }: { store: Store }) => {
     const { id } = store;
     const chosenKeys = useArranging(state => state.chosen);
+    // Undo stays after the last step is undone, or its neighbour would slide under the thumb.
+    const hasChanged = useArranging(state => state.hasChanged);
     const canUndo = useCanUndoStep(store);
     const chosen = outlineOf(store).filter(row => chosenKeys.has(row.key));
     const aisles = outlineOf(store).flatMap(row => (row.kind === 'heading' ? row.key : []));
     const allFolded = useArranging(state => aisles.every(key => state.folded.has(key)));
+
+    const undo = () => {
+        if (canUndo) undoStep();
+        toast(canUndo ? arrangeStrings.undone : arrangeStrings.nothingToUndo);
+    };
 
     return chosen.length > 0 ? (
         <ToolRow
@@ -56,7 +58,7 @@ export const ArrangeFooter = ({ store }: { store: Store }) => {
                     onPress: () => setRows('folded', allFolded ? [] : aisles),
                 },
                 { icon: ArrowUpDown, label: arrangeStrings.reverse, onPress: () => reverse(id) },
-                canUndo && { icon: Undo2, label: arrangeStrings.undo, onPress: undo },
+                hasChanged && { icon: Undo2, label: arrangeStrings.undo, onPress: undo },
             ]}
         />
     );

@@ -4,7 +4,6 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { useReorderableDrag } from 'react-native-reorderable-list';
 import type { OutlineRow } from '../../domain/outline';
 import { hapticsService } from '../../services/device/haptics.service';
 import { inputService } from '../../services/device/input.service';
@@ -20,6 +19,7 @@ import { CheckMark } from '../shared/CheckMark';
 import { IconButton } from '../shared/IconButton';
 import { Tappable } from '../shared/Tappable';
 import { titleOf } from './arrangeSteps';
+import { useStartDrag } from './DragList';
 import { RowSheet } from './RowSheet';
 
 interface ArrangeRowProps {
@@ -29,7 +29,7 @@ interface ArrangeRowProps {
 }
 
 const Handle = ({ name }: { name: string }) => {
-    const drag = useReorderableDrag();
+    const drag = useStartDrag();
     return (
         <View
             role="img"

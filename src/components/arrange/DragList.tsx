@@ -1,11 +1,24 @@
-import { useCallback, useMemo, useState } from 'react';
+import { createContext, useCallback, useContext, useMemo, useState } from 'react';
 import { Gesture, GestureHandlerRootView } from 'react-native-gesture-handler';
-import { useSharedValue } from 'react-native-reanimated';
-import ReorderableList, { type ReorderableListProps } from 'react-native-reorderable-list';
+import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+import ReorderableList, {
+    useReorderableDrag,
+    type ReorderableListProps,
+} from 'react-native-reorderable-list';
 import { scheduleOnRN } from 'react-native-worklets';
 
 const SCREENS_AT_REST = 5;
 const ROWS_ON_A_SMALL_SCREEN = 5;
+
+const FingerLifted = createContext<SharedValue<boolean> | null>(null);
+
+/** Starts dragging this row. Started after a quick tap has ended, a drag would never end. */
+export const useStartDrag = () => {
+    const [drag, lifted] = [useReorderableDrag(), useContext(FingerLifted)];
+    return () => {
+        if (!lifted?.get()) drag();
+    };
+};
 
 /**
  * A virtualised list whose rows can be dragged. A dragged row belongs to its old place until it is
@@ -14,8 +27,16 @@ const ROWS_ON_A_SMALL_SCREEN = 5;
 export const DragList = <Row,>({ onReorder, ...rest }: ReorderableListProps<Row>) => {
     const [screensDragged, setScreensDragged] = useState(0);
     const origin = useSharedValue(0);
+    const lifted = useSharedValue(false);
     // Vertical only, so that the swipe back still works.
-    const pan = useMemo(() => Gesture.Pan().activeOffsetY([-4, 4]), []);
+    const pan = useMemo(
+        () =>
+            Gesture.Pan()
+                .activeOffsetY([-4, 4])
+                .onTouchesDown(() => lifted.set(false))
+                .onTouchesUp(() => lifted.set(true)),
+        [lifted],
+    );
 
     const start = useCallback(
         ({ index }: { index: number }) => {
@@ -35,20 +56,22 @@ export const DragList = <Row,>({ onReorder, ...rest }: ReorderableListProps<Row>
 
     return (
         <GestureHandlerRootView>
-            <ReorderableList
-                {...rest}
-                id="drag-list"
-                panGesture={pan}
-                autoscrollThreshold={0.18}
-                windowSize={SCREENS_AT_REST + 2 * screensDragged}
-                keyboardShouldPersistTaps="handled"
-                onDragStart={start}
-                onIndexChange={follow}
-                onReorder={event => {
-                    setScreensDragged(0);
-                    onReorder(event);
-                }}
-            />
+            <FingerLifted value={lifted}>
+                <ReorderableList
+                    {...rest}
+                    id="drag-list"
+                    panGesture={pan}
+                    autoscrollThreshold={0.18}
+                    windowSize={SCREENS_AT_REST + 2 * screensDragged}
+                    keyboardShouldPersistTaps="handled"
+                    onDragStart={start}
+                    onIndexChange={follow}
+                    onReorder={event => {
+                        setScreensDragged(0);
+                        onReorder(event);
+                    }}
+                />
+            </FingerLifted>
         </GestureHandlerRootView>
     );
 };

@@ -1,10 +1,16 @@
-import { moveAisle, moveLines, reverseRoute } from '../../domain/arrange';
+import { moveAisle, reverseRoute } from '../../domain/arrange';
 import { headingLine } from '../../domain/lines';
 import { aisleNameProblem, itemNameProblem } from '../../domain/names';
 import type { OutlineRow } from '../../domain/outline';
 import { placesForAisle, placesForItems, placesForNewAisle } from '../../domain/places';
 import { recordStep } from '../../store/arrange.store';
-import { changeLines, insertLine, moveAisles, renameItem } from '../../store/items.store';
+import {
+    changeLines,
+    insertLine,
+    moveAisles,
+    moveItems,
+    renameItem,
+} from '../../store/items.store';
 import { openOverlay } from '../../store/overlay.store';
 import { records } from '../../store/records.store';
 import { toast } from '../../store/toast.store';
@@ -31,10 +37,9 @@ export const titleOf = ([first, ...others]: OutlineRow[]) =>
 
 export const moveRows = (id: StoreId, rows: OutlineRow[], after: number) => {
     const aisle = aisleIn(rows);
-    const chosen = rows.map(row => row.line);
     const undo = aisle
         ? moveAisles(id, lines => moveAisle(lines, aisle.line, after), aisle.itemNames)
-        : changeLines(id, lines => moveLines(lines, chosen, after), namesIn(rows));
+        : moveItems(id, namesIn(rows), after);
     recordStep(id, undo);
 };
 

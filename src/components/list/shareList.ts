@@ -11,7 +11,8 @@ import type { Store } from '../../types/records';
 export const shareList = async (store: Store) => {
     const state = records();
     const names = namesOnList(state, store.id);
-    if (names.length === 0) return toast(listStrings.nothingToShare);
+    if (state[`selections:${store.id}`].length === 0) return toast(listStrings.nothingToShare);
+    if (names.length === 0) return toast(listStrings.allPicked);
 
     const line = ({ key, name, missing }: ListEntry) =>
         listStrings.sharedLine(name, selectionOf(state, store.id, key)?.comment ?? '', !!missing);

@@ -2,6 +2,7 @@ import { useLayoutEffect, useRef, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useEntrance } from '../../hooks/useEntrance';
 import { inputService } from '../../services/device/input.service';
 import { systemService } from '../../services/device/system.service';
@@ -21,6 +22,7 @@ export const Overlay = ({ label, align, children }: OverlayProps) => {
     const styles = useStyles();
     const { top } = useSafeAreaInsets();
     const modal = useRef<View>(null);
+    useAnnouncement(label);
     useLayoutEffect(() => systemService.onBack(closeOverlay), []);
     useLayoutEffect(() => inputService.enterModal(modal, closeOverlay), []);
     return (
@@ -28,6 +30,7 @@ export const Overlay = ({ label, align, children }: OverlayProps) => {
             ref={modal}
             role="dialog"
             aria-modal
+            accessibilityViewIsModal
             aria-label={label}
             tabIndex={-1}
             onAccessibilityEscape={closeOverlay}

@@ -50,7 +50,8 @@ export const ToastHost = () => {
 };
 
 const useStyles = themed(colors => ({
-    host: { position: 'absolute', left: space.md, right: space.md, bottom: space.xs },
+    // On a phone, plain wrappers are flattened away, so this competes with Main's letter rail.
+    host: { position: 'absolute', zIndex: 2, left: space.md, right: space.md, bottom: space.xs },
     pill: {
         minHeight: size.touch,
         flexDirection: 'row',

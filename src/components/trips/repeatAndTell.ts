@@ -7,5 +7,9 @@ import type { StoreId, Trip } from '../../types/records';
 export const repeatAndTell = (id: StoreId, trip: Trip) => {
     const result = repeatTrip(id, trip);
     setFilter(usePicking.getState().filter.name);
-    toast(tripStrings.repeated(result), result.added > 0 ? result.undo : undefined);
+    const undo = () => {
+        result.undo();
+        setFilter('all');
+    };
+    toast(tripStrings.repeated(result), result.added > 0 ? undo : undefined);
 };

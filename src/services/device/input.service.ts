@@ -1,4 +1,4 @@
-import { Keyboard } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import type { InputService } from '../../types/platform';
 
 export const inputService: InputService = {
@@ -14,5 +14,13 @@ export const inputService: InputService = {
         // A field scrolls only with its caret, which must not be taken from someone typing.
         if (!field.isFocused()) field.setSelection(length, length);
     },
-    enterModal: () => () => Keyboard.dismiss(),
+    enterModal: modal => {
+        const frame = requestAnimationFrame(() => {
+            if (modal.current) AccessibilityInfo.sendAccessibilityEvent(modal.current, 'focus');
+        });
+        return () => {
+            cancelAnimationFrame(frame);
+            Keyboard.dismiss();
+        };
+    },
 };
