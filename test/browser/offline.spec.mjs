@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { serveBuiltApp } from '../../dev/serve.mjs';
 import { test as base, expect } from '../support/browserApp.mjs';
 
@@ -23,6 +24,12 @@ const test = base.extend({
 test.use({ serviceWorkers: 'allow', permissions: ['microphone'] });
 
 const position = page => expect.poll(() => page.locator('video').evaluate(v => v.currentTime));
+
+const playToTheEnd = async (app, page) => {
+    await position(page).toBeGreaterThan(0);
+    await page.locator('video').evaluate(video => (video.playbackRate = 12));
+    await expect(app.text('0:00 left')).toBeVisible({ timeout: 60_000 });
+};
 
 test('a whole trip works after an offline reload', async ({ app, page, reloadOffline }) => {
     await app.open({ activeStoreId: 2 });
@@ -52,8 +59,7 @@ test('the video plays and seeks offline, though never opened before', async ({
     await position(page).toBeGreaterThan(0);
     await page.getByRole('slider', { name: 'Video position' }).click();
     await position(page).toBeGreaterThan(50);
-    await page.locator('video').evaluate(video => (video.playbackRate = 12));
-    await expect(app.text('0:00 left')).toBeVisible({ timeout: 60_000 });
+    await playToTheEnd(app, page);
 
     // Safari opens with this request, and plays nothing if it gets the whole file.
     const answer = await page.locator('video').evaluate(async ({ src }) => {
@@ -63,6 +69,31 @@ test('the video plays and seeks offline, though never opened before', async ({
     expect(answer).toEqual([206, 2]);
 });
 
+test('the first visit’s video plays on when the service worker takes over', async ({
+    app,
+    page,
+}) => {
+    const file = readFileSync('src/assets/intro/intro.mp4');
+    const body = file.subarray(0, 1 << 20);
+    const headers = { 'Content-Range': `bytes 0-${body.length - 1}/${file.length}` };
+    // The network gives only the start of the file, and the worker is installed after that.
+    await page.route('**/*.mp4', async route => {
+        if (route.request().headers().range === 'bytes=0-') {
+            return route.fulfill({ status: 206, contentType: 'video/mp4', headers, body });
+        }
+        await page.waitForFunction(() => navigator.serviceWorker.controller);
+        await route.abort();
+    });
+    const started = page.waitForResponse('**/*.mp4');
+    await page.route('**/registerSW.js', route =>
+        route.fulfill({ contentType: 'text/javascript' }),
+    );
+    await app.open(null);
+    await started;
+    await page.evaluate(() => navigator.serviceWorker.register('sw.js'));
+    await playToTheEnd(app, page);
+});
+
 test('no screen makes a request to another origin', async ({ app, page, context, baseURL }) => {
     const origins = new Set();
     const note = request => origins.add(new URL(request.url()).origin);
@@ -70,9 +101,7 @@ test('no screen makes a request to another origin', async ({ app, page, context,
     page.on('websocket', note);
 
     await app.open(null);
-    await position(page).toBeGreaterThan(0);
-    await page.locator('video').evaluate(video => (video.playbackRate = 12));
-    await expect(app.text('0:00 left')).toBeVisible({ timeout: 90_000 });
+    await playToTheEnd(app, page);
     await app.press('Continue');
     await app.tap('apples');
     await app.press('List');

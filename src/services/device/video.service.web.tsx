@@ -28,6 +28,8 @@ export const VideoPlayer = ({ source, paused, muted, canSkip, report, ref }: Vid
             src={source}
             muted={muted}
             preload="auto"
+            // Otherwise Chrome drops a download that the service worker takes over halfway.
+            crossOrigin="anonymous"
             playsInline
             disablePictureInPicture
             aria-hidden
