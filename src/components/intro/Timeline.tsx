@@ -9,6 +9,9 @@ import { ProgressBar } from '../shared/ProgressBar';
 
 const STEP_SECONDS = 5;
 
+// A player that has ended, and is sent to its very end again, neither plays nor ends anew.
+const LAST_STOP = film.seconds - 0.5;
+
 /** The bar and the time left. The bar becomes a slider once seeking is free. */
 export const Timeline = ({ playback: { state, seek } }: { playback: PlaybackControl }) => {
     const position =
@@ -25,7 +28,7 @@ export const Timeline = ({ playback: { state, seek } }: { playback: PlaybackCont
                     max={film.seconds}
                     step={STEP_SECONDS}
                     valueText={timeLeft}
-                    onChange={seek}
+                    onChange={to => seek(Math.min(to, LAST_STOP))}
                     style={styles.bar}
                 >
                     {bar}
