@@ -8,7 +8,7 @@ import { options, run } from './tools.mjs';
 const PICTURE = options(`
     -vf scale=in_color_matrix=bt601:out_color_matrix=bt709:out_range=tv:flags=accurate_rnd+full_chroma_int,format=yuv420p
     -colorspace bt709 -color_primaries bt709 -color_trc iec61966-2-1 -color_range tv
-    -c:v libx264 -profile:v main -level 3.1 -preset medium -tune animation -refs 4 -crf 25
+    -c:v libx264 -profile:v main -level 3.1 -preset medium -tune animation -refs 4 -crf 23
     -g ${FPS * 10}`);
 
 const SOUND = options('-c:a aac -b:a 48k -ac 1 -ar 44100');

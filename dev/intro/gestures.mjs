@@ -1,13 +1,16 @@
 import { linear } from './film.mjs';
-import { FLOOR, project, SCREEN, WIDTH } from './frame.mjs';
+import { project, SCREEN, WINDOW } from './frame.mjs';
 
 const MIDDLE = SCREEN.width / 2;
-const EDGE = 20;
+const EDGE = 16;
+const OPENING = { width: WINDOW.right - WINDOW.left, height: WINDOW.bottom - WINDOW.top };
+const FULL_WIDTH = OPENING.width / SCREEN.width;
+const HALF_SEEN = OPENING.height / FULL_WIDTH / 2;
 
 export const VIEWS = {
-    whole: { x: MIDDLE, y: SCREEN.height / 2 - 4, zoom: 0.57 },
-    top: { x: MIDDLE, y: 222, zoom: 0.84 },
-    bottom: { x: MIDDLE, y: SCREEN.height - 232, zoom: 0.84 },
+    whole: { x: MIDDLE, y: SCREEN.height / 2, zoom: OPENING.height / SCREEN.height },
+    top: { x: MIDDLE, y: HALF_SEEN, zoom: FULL_WIDTH },
+    bottom: { x: MIDDLE, y: SCREEN.height - HALF_SEEN, zoom: FULL_WIDTH },
 };
 
 /** What a hand does to the app, and the camera that follows it. */
@@ -16,7 +19,8 @@ export const gesturesFor = ({ scene, hold, move, animate }, { page, find, settle
 
     const keepInView = async point => {
         const { x, y } = project(scene.camera, point);
-        if (x > EDGE && x < WIDTH - EDGE && y > EDGE && y < FLOOR - EDGE) return;
+        const { left, top, right, bottom } = WINDOW;
+        if (Math.min(x - left, y - top, right - x, bottom - y) > EDGE) return;
         await look(point.y < SCREEN.height / 2 ? VIEWS.top : VIEWS.bottom);
     };
 
@@ -38,10 +42,16 @@ export const gesturesFor = ({ scene, hold, move, animate }, { page, find, settle
     return {
         look,
         tap,
-        /** Closes in on the top left of a control, where its text starts. */
-        zoomOn: async (locator, zoom) => {
+        /** Closes in on the top of a control, keeping the screen from `left` to `right` in view. */
+        zoomOn: async (locator, { left, right }) => {
             const { y, height } = await find(locator);
-            await look({ x: WIDTH / 2 / zoom, y: y + Math.min(height / 2, 60), zoom });
+            const zoom = OPENING.width / (right - left);
+            const highest = OPENING.height / zoom / 2;
+            await look({
+                x: (left + right) / 2,
+                y: Math.max(highest, y + Math.min(height / 2, 80)),
+                zoom,
+            });
         },
         /** Taps a control that changes the screen. It slides in as on a phone. */
         go: locator =>

@@ -8,15 +8,16 @@ export const openPainter = async (browser, url) => {
     await page.route('**/*', route =>
         route.fulfill({ path: `.${new URL(route.request().url()).pathname}` }),
     );
-    await page.goto(`${url}dev/intro/stage/index.html`);
-    await page.evaluate(colors => window.stage.prepare(colors), palettes.light);
+    await page.goto(`${url}dev/intro/painter.html`);
+    const stage = await page.evaluateHandle(() => import('./stage/stage.mjs'));
+    await stage.evaluate(({ prepare }, colors) => prepare(colors), palettes.light);
 
     let last = {};
     return async (scene, screen) => {
         const description = JSON.stringify(scene);
         if (description === last.description && screen === last.screen) return last.frame;
-        const jpeg = await page.evaluate(
-            args => window.stage.paint(...args),
+        const jpeg = await stage.evaluate(
+            ({ paint }, args) => paint(...args),
             [scene, screen === last.screen ? null : screen.toString('base64')],
         );
         last = { description, screen, frame: Buffer.from(jpeg, 'base64') };

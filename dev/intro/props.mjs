@@ -8,11 +8,12 @@ export const SAVED = savedData({
             name: 'Deli',
             lines: ['olives', 'hummus', 'feta', 'brie', 'salami', 'pesto', 'focaccia', 'ham'],
             selected: ['brie', { itemName: 'focaccia', comment: 'rosemary' }],
+            drafts: { focaccia: 'rosemary' },
         },
         4: {
             name: 'Pharmacy',
             lines: ['vitamins', 'bandages', 'sunscreen', 'shampoo', 'soap', 'floss', 'tissues'],
-            selected: ['floss', 'shampoo', 'vitamins'],
+            selected: ['floss', 'shampoo', 'bandages'],
         },
     },
 });
@@ -20,7 +21,7 @@ export const SAVED = savedData({
 const AISLES = {
     Produce: ['bananas', 'apples', 'lemons', 'tomatoes', 'onions'],
     Bakery: ['bread', 'muffins'],
-    Pantry: ['rice', 'pasta', 'flour', 'honey', 'coffee', 'tea'],
+    Pantry: ['rice', 'pasta', 'oats', 'sugar', 'coffee', 'tea'],
     Dairy: ['milk', 'yogurt', 'butter', 'cheese', 'eggs'],
 };
 

@@ -1,5 +1,6 @@
 // What is said and shown, in order. Each `say` is both the narration and the caption.
 import { linear } from './film.mjs';
+import { SCREEN } from './frame.mjs';
 import { gesturesFor, VIEWS } from './gestures.mjs';
 import { MARKET_FILE } from './props.mjs';
 
@@ -26,14 +27,15 @@ export const perform = async (film, app) => {
         return show({ kind: 'phone' });
     };
 
+    const outlastToast = () => app.advance(11_000);
+
     const offCamera = async (...names) => {
         for (const name of names) {
             await app.find(button(name));
             await button(name).click();
             await app.settle();
         }
-        // Long enough for a toast to go.
-        await app.advance(11_000);
+        await outlastToast();
     };
 
     const chapter = (number, title, line) =>
@@ -57,7 +59,7 @@ export const perform = async (film, app) => {
         await hold(0.6);
         move(map, { zigzag: 1 }, 5.8, linear);
     });
-    await say('So you cross the store again and again.', () => hold(3.2));
+    await say('So you cross the whole store, again and again.', () => hold(3.2));
     await say('Aislewalk sorts the same list into the order you walk.', async () => {
         await hold(0.5);
         await animate(map, { sorted: 1 }, 1.3);
@@ -73,7 +75,7 @@ export const perform = async (film, app) => {
     );
     await say('A sample store is included, but your order will be different.', async () => {
         await showApp(VIEWS.whole);
-        await hold(2.6);
+        await hold(1.6);
         await look(VIEWS.bottom);
     });
     await say('Open Setup, choose an empty store, and give it a name.', async () => {
@@ -97,7 +99,7 @@ export const perform = async (film, app) => {
         await tap(button('Stop'), { across: 0.7 });
     });
     await say('You can also type the list, one item on each line.', async () => {
-        await zoomOn(field('Walking order'), 1.25);
+        await zoomOn(field('Walking order'), { left: 4, right: 254 });
         await tap(field('Walking order'));
         await page.keyboard.press('ControlOrMeta+End');
         await type('\nrice\ncoffee\nmilk');
@@ -119,17 +121,17 @@ export const perform = async (film, app) => {
     await say('Your items are listed from A to Z. Tap to select them.', async () => {
         await showApp(VIEWS.top);
         await hold(1.6);
-        await tapRows('apples', 'bananas', 'bread');
+        await tapRows('apples', 'bread', 'butter');
     });
     await say('Scroll, or search, to find the rest.', async () => {
-        await scroll(row('bread'), 200);
-        await tapRows('eggs');
+        await scroll(row('bread'), 230);
+        await tapRows('lemons');
         await tap(field('Search'), { across: 0.7 });
-        await type('mil');
+        await type('milk');
         await hold(0.3);
     });
     await say('To add a comment, type it first.', async () => {
-        await zoomOn(row('milk'), 1);
+        await zoomOn(row('milk'), { left: 6, right: 356 });
         await hold(0.4);
         await tap(button('Add comment to milk'));
         await type('2 litres');
@@ -144,7 +146,7 @@ export const perform = async (film, app) => {
     });
     await say('A comment typed after selecting is not on your list yet.', async () => {
         await tap(button('Add comment to apples'));
-        await zoomOn(field('Comment for apples'), 1);
+        await zoomOn(field('Comment for apples'), { left: 6, right: 356 });
         await type('green');
     });
     await say('Tap Reselect to record it.', async () => {
@@ -156,8 +158,9 @@ export const perform = async (film, app) => {
     await chapter(3, ['Shop in', 'one lap'], 'Now, go shopping.');
     await say('Tap List. Your items come back in the order you walk.', async () => {
         await showApp(VIEWS.bottom);
+        await hold(0.2);
         await go(button('List'));
-        await look(VIEWS.whole);
+        await zoomOn(row('bread'), { left: 0, right: SCREEN.width });
     });
     await say('You can switch to A to Z, and back, at any time.', async () => {
         await look(VIEWS.top);
@@ -166,9 +169,9 @@ export const perform = async (film, app) => {
         await tap(button('Store order'), { then: app.settle });
     });
     await say('Tick things off as they go in the basket.', async () => {
-        await tapRows('bananas', 'apples');
+        await tapRows('apples', 'lemons');
         await look(VIEWS.bottom);
-        await tapRows('bread', 'milk', 'eggs');
+        await tapRows('bread', 'milk', 'butter');
     });
     await say('At the checkout, tap Finish trip.', async () => {
         await hold(0.7);
@@ -176,13 +179,16 @@ export const perform = async (film, app) => {
         await hold(1.2);
     });
     await say('Next time, Repeat trip selects the same things again.', async () => {
-        await go(button('Done'));
+        await tap(button('Done'), { then: app.settle });
         await look(VIEWS.top);
+        await hold(0.5);
         await tap(button('Repeat trip'));
+        await look(VIEWS.bottom);
+        await hold(0.8);
     });
 
     await chapter(4, ['Keep four', 'stores'], 'Do you shop in more than one place?');
-    await offCamera();
+    await outlastToast();
     await say('There is room for four stores. Tap a name to switch.', async () => {
         await showApp(VIEWS.top);
         await hold(1.7);

@@ -11,7 +11,7 @@ const PLACES = {
 };
 const IN_STORE_ORDER = Object.keys(PLACES);
 const AS_WRITTEN = ['milk', 'apples', 'coffee', 'bread', 'eggs', 'rice'];
-const SHELVES = [87, 149, 211, 273];
+const SHELVES = [100, 153, 207, 260];
 const REACH = 13;
 
 /** A route through the corners, with how far along it each item of the list is picked up. */
@@ -29,8 +29,8 @@ const walk = (list, corners) => {
 
 const ZIGZAG = walk(
     AS_WRITTEN,
-    `56 350 V336 H236 V186 H298 V216 H310 V166 H112 V320 H50 V288 H62 V328 H174 V180 H248 V173
-     H50 V216 H62 V187 H124 V320 H298 V288 H310 V328 H186 V187 H149 V180 H246 V336 H304 V350`,
+    `56 350 V336 H228 V186 H298 V216 H310 V166 H121 V320 H50 V288 H62 V328 H174 V180 H248 V173
+     H50 V216 H62 V187 H132 V320 H298 V288 H310 V328 H186 V187 H149 V180 H239 V336 H304 V350`,
 );
 const LAP = walk(IN_STORE_ORDER, '56 350 V192 Q56 176 72 176 H288 Q304 176 304 192 V350');
 
@@ -50,7 +50,7 @@ const drawList = (sorted, isPicked, color) =>
 
 const drawFloor = () => {
     box(22, 150, 316, 200, 14, colors.quiet);
-    SHELVES.forEach(x => box(x - 12, 198, 24, 112, 6, colors.disabled));
+    SHELVES.forEach(x => box(x - 11, 198, 22, 112, 6, colors.disabled));
     write('IN', 56, 367, 11, colors.muted);
     write('OUT', 304, 367, 11, colors.muted);
 };
@@ -64,8 +64,8 @@ const drawPlaces = (isPicked, color) =>
     });
 
 const drawDistance = ({ zigzag, sorted, lap }) => {
-    const bar = (share, color) => box(86, 381, 248 * share, 8, 4, color);
-    write('Walked', 26, 385.5, 13, colors.text, 'left');
+    const bar = (share, color) => box(86, 386, 248 * share, 8, 4, color);
+    write('Walked', 26, 390.5, 13, colors.text, 'left');
     bar(1, colors.line);
     layer({ alpha: mix(1, 0.2, sorted) }, () => bar(zigzag, colors.brand));
     bar((lap * LAP.length) / ZIGZAG.length, colors.go);
@@ -79,8 +79,8 @@ export const drawMap = map => {
             : ['Store order', LAP, lap, colors.go];
     const isPicked = item => walked >= route.pickedAt[item];
 
-    box(10, 12, 340, 396, 20, colors.surface);
-    layer({ alpha: Math.abs(sorted - 0.5) * 2 }, () => write(title, 26, 42, 22, color, 'left'));
+    box(10, 10, 340, 404, 22, colors.surface);
+    layer({ alpha: Math.abs(sorted - 0.5) * 2 }, () => write(title, 26, 42, 19, color, 'left'));
     drawList(sorted, isPicked, color);
     drawFloor();
     layer({ alpha: 1 - between(sorted, 0, 0.6) }, () => ZIGZAG.draw(zigzag, 3, colors.brand));

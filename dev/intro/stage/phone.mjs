@@ -1,9 +1,9 @@
-import { project, SCREEN } from '../frame.mjs';
+import { project, SCREEN, WINDOW } from '../frame.mjs';
 import { box, colors, disc, layer, mix, outline, pen, widthOf, write } from './pen.mjs';
 
 const { width, height } = SCREEN;
-const BEZEL = 8;
-const CORNER = 22;
+const BEZEL = 6;
+const CORNER = 16;
 const SOUND_WAVE = [10, 22, 30, 18, 8];
 
 let screen;
@@ -33,7 +33,7 @@ const drawFinger = ({ x, y, down, lifted }) =>
 const drawBubble = ({ text, shown }) => {
     const words = `“${text}”`;
     const length = widthOf(words, 22) + 76;
-    layer({ x: width - 28, y: 372, scale: mix(0.7, 1, shown), alpha: shown }, () => {
+    layer({ x: width - 28, y: 396, scale: mix(0.7, 1, shown), alpha: shown }, () => {
         box(-length, -56, length, 56, [28, 28, 4, 28], colors.go);
         SOUND_WAVE.forEach((tall, index) =>
             box(20 - length + index * 7, -28 - tall / 2, 4, tall, 2, colors.white),
@@ -42,14 +42,17 @@ const drawBubble = ({ text, shown }) => {
     });
 };
 
-export const drawPhone = (_, { camera, slide, finger, bubble }) =>
-    layer({ ...project(camera, { x: 0, y: 0 }), scale: camera.zoom }, () => {
-        box(-BEZEL, -BEZEL, width + 2 * BEZEL, height + 2 * BEZEL, CORNER + BEZEL, colors.ink);
-        layer({}, () => {
-            box(0, 0, width, height, CORNER, colors.ink);
-            pen.clip();
-            drawScreen(slide);
-        });
+export const drawPhone = (_, { camera, slide, finger, bubble }) => {
+    const start = project(camera, { x: 0, y: 0 });
+    const end = project(camera, { x: width, y: height });
+    const [x, y] = [Math.max(start.x, WINDOW.left), Math.max(start.y, WINDOW.top)];
+    const [across, down] = [Math.min(end.x, WINDOW.right) - x, Math.min(end.y, WINDOW.bottom) - y];
+    box(x - BEZEL, y - BEZEL, across + 2 * BEZEL, down + 2 * BEZEL, CORNER + BEZEL, colors.ink);
+    box(x, y, across, down, CORNER, colors.ink);
+    pen.clip();
+    layer({ ...start, scale: camera.zoom }, () => {
+        drawScreen(slide);
         if (bubble) drawBubble(bubble);
         if (finger) drawFinger(finger);
     });
+};

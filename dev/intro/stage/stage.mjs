@@ -7,9 +7,6 @@ import { drawChapter, drawLogo, loadMark } from './titles.mjs';
 
 const SUBJECTS = { logo: drawLogo, map: drawMap, chapter: drawChapter, phone: drawPhone };
 
-// More than the picture's width, which a phone in close-up overhangs.
-const PUSH = WIDTH * 1.2;
-
 const drawBackdrop = () => {
     const gradient = pen.createLinearGradient(0, 0, 0, HEIGHT);
     gradient.addColorStop(0.3, colors.brand);
@@ -20,19 +17,18 @@ const drawBackdrop = () => {
 const decode = async jpeg =>
     createImageBitmap(await (await fetch(`data:image/jpeg;base64,${jpeg}`)).blob());
 
-window.stage = {
-    prepare: async palette => {
-        Object.assign(colors, palette);
-        await Promise.all([document.fonts.load('16px Bold'), loadMark()]);
-    },
-    /** Takes and returns JPEGs in base64. `screenshot` is null while the app's screen is unchanged. */
-    paint: async (scene, screenshot) => {
-        if (screenshot) setScreen(await decode(screenshot), scene);
-        const share = scene.cut?.share ?? 1;
-        const draw = (subject, x) => layer({ x }, () => SUBJECTS[subject.kind](subject, scene));
-        drawBackdrop();
-        if (share < 1) draw(scene.leaving, -share * PUSH);
-        draw(scene.subject, (1 - share) * PUSH);
-        return canvas.toDataURL('image/jpeg', 0.97).split(',')[1];
-    },
+export const prepare = async palette => {
+    Object.assign(colors, palette);
+    await Promise.all([document.fonts.load('16px Bold'), loadMark()]);
+};
+
+/** Takes and returns JPEGs in base64. `screenshot` is null while the app's screen is unchanged. */
+export const paint = async (scene, screenshot) => {
+    if (screenshot) setScreen(await decode(screenshot), scene);
+    const share = scene.cut?.share ?? 1;
+    const draw = (subject, x) => layer({ x }, () => SUBJECTS[subject.kind](subject, scene));
+    drawBackdrop();
+    if (share < 1) draw(scene.leaving, -share * WIDTH);
+    draw(scene.subject, (1 - share) * WIDTH);
+    return canvas.toDataURL('image/jpeg', 0.97).split(',')[1];
 };

@@ -29,8 +29,8 @@ export const VideoCard = ({ playback, width }: VideoCardProps) => {
     useAnnouncement(status === 'ended' ? introStrings.ended : undefined);
     return (
         <View style={styles.card}>
-            <Gradient style={StyleSheet.absoluteFill} />
             <View style={styles.picture}>
+                <Gradient style={StyleSheet.absoluteFill} />
                 <VideoPlayer source={source} {...playback.playerProps} />
                 {isPlaying && stuckFor >= SPINNER_AFTER_SECONDS && (
                     <View style={styles.disc}>
@@ -56,7 +56,7 @@ export const VideoCard = ({ playback, width }: VideoCardProps) => {
 };
 
 const useStyles = themed(colors => ({
-    card: { borderRadius: radius.card, overflow: 'hidden' },
+    card: { borderRadius: radius.card, overflow: 'hidden', backgroundColor: colors.brandSoft },
     picture: { aspectRatio: film.width / film.height, justifyContent: 'center' },
     disc: {
         width: 72,

@@ -9,4 +9,3 @@
     }
 </style>
 <canvas></canvas>
-<script type="module" src="stage.mjs"></script>
