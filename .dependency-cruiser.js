@@ -21,6 +21,7 @@ const ONLY_IMPORTER = {
     'react-native-mmkv': 'storage.service',
     'react-native-permissions': 'permission.service',
     'react-native-share': 'file.service',
+    'react-native-video': 'video.service',
 };
 
 const rules = [

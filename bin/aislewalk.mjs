@@ -46,5 +46,5 @@ server.on('error', error =>
     ),
 );
 server.listen(Number(port), '127.0.0.1', () =>
-    console.log(`Aislewalk is at http://127.0.0.1:${server.address().port}/`),
+    console.log(`Aislewalk is at http://${server.address().address}:${server.address().port}/`),
 );

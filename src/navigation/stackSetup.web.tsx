@@ -1,33 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import type { StackSetup } from '../types/navigation';
+import { onDemand, useLoadTheRest } from './onDemand.web';
 
-// React.lazy would hold each screen back for the 300 ms that Suspense shows a fallback at least.
-const onDemand = (load: () => Promise<ComponentType>) => {
-    let Loaded: ComponentType | undefined;
-    const Screen = () => {
-        const [, setReady] = useState(Loaded !== undefined);
-        useEffect(() => {
-            load().then(
-                component => {
-                    Loaded = component;
-                    setReady(true);
-                },
-                (error: unknown) =>
-                    setReady(() => {
-                        throw error;
-                    }),
-            );
-        }, []);
-        return Loaded && <Loaded />;
-    };
-    return () => Screen;
+const Layer = ({ children }: { children: ReactNode }) => {
+    useLoadTheRest();
+    return <View style={[styles.layer, !useIsFocused() && styles.covered]}>{children}</View>;
 };
-
-const Layer = ({ children }: { children: ReactNode }) => (
-    <View style={[styles.layer, !useIsFocused() && styles.covered]}>{children}</View>
-);
 
 export const stackSetup: StackSetup = {
     // An opaque screen would take those below out of the layout, where a list measures no height

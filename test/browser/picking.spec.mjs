@@ -94,3 +94,17 @@ test('two tabs do not undo each other’s changes', async ({ app, context, page 
     await app.press('Corner', 'List');
     await app.expectRows(['tea', 'jam']);
 });
+
+test('a sheet closes when another tab changes the list that it is about', async ({
+    app,
+    context,
+}) => {
+    await app.openSetup(['tea', 'jam']);
+    await app.press('Arrange', 'Options for jam');
+    const other = shopperAt(await context.newPage());
+    await other.open(null);
+    await other.press('Setup');
+    await other.field('Walking order').fill('rice\ntea\njam');
+    await app.expectRows(['rice', 'tea', 'jam']);
+    await expect(app.button('Remove')).toBeHidden();
+});

@@ -17,7 +17,9 @@ const COPIED = [
     ...['package.json', 'app.json', 'patches', 'src/assets/fonts'],
     ...['android/app/src', GRADLE, 'android/gradle.properties'],
     ...['ios/Aislewalk', 'ios/Aislewalk.xcodeproj', 'ios/Podfile'],
-    ...['package.json', 'android/build.gradle', 'android/src'].map(name => `${VOICE}/${name}`),
+    ...['package.json', 'android/build.gradle', 'android/src', 'ios/Voice'].map(
+        name => `${VOICE}/${name}`,
+    ),
 ];
 
 let copy;

@@ -6,8 +6,8 @@ import { closeComment } from '../../store/picking.store';
 import { setDraft } from '../../store/selections.store';
 import { mainStrings } from '../../strings/main.strings';
 import type { StoreId } from '../../types/records';
-import { AppText } from '../shared/AppText';
 import { Input } from '../shared/Input';
+import { Remark } from '../shared/Remark';
 
 interface CommentFieldProps {
     storeId: StoreId;
@@ -30,11 +30,7 @@ export const CommentField = ({ storeId, item, draft }: CommentFieldProps) => {
                 onChangeText={text => setDraft(storeId, item.name, text)}
                 onSubmitEditing={() => closeComment(item.key)}
             />
-            {lengthOf(draft) >= MAX_COMMENT_LENGTH && (
-                <AppText role="status" size="caption" color="muted">
-                    {mainStrings.commentLimit}
-                </AppText>
-            )}
+            {lengthOf(draft) >= MAX_COMMENT_LENGTH && <Remark text={mainStrings.commentLimit} />}
         </>
     );
 };

@@ -4,7 +4,7 @@ import type { Found } from '../../domain/search';
 import { mainStrings } from '../../strings/main.strings';
 import { space } from '../../theme/spacing';
 import type { StoreId } from '../../types/records';
-import { AppText } from '../shared/AppText';
+import { Remark } from '../shared/Remark';
 import { TOAST_ROOM } from '../shared/ToastHost';
 import { AddItemRow } from './AddItemRow';
 import { FOLD } from './MainHeader';
@@ -20,11 +20,7 @@ export const listTrimmings = (storeId: StoreId, query: string, { matches, near }
     return {
         showsVerticalScrollIndicator: false,
         contentContainerStyle: styles.content,
-        ListHeaderComponent: remark ? (
-            <AppText role="status" size="caption" color="muted" style={styles.remark}>
-                {remark}
-            </AppText>
-        ) : null,
+        ListHeaderComponent: remark ? <Remark text={remark} style={styles.remark} /> : null,
         ListFooterComponent: query ? <AddItemRow storeId={storeId} query={query} /> : null,
     };
 };

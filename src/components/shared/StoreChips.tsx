@@ -106,9 +106,9 @@ export const StoreChips = (props: StoreChipsProps) => {
 
 const useStyles = themed(colors => ({
     scroller: { flexGrow: 0 },
-    row: { flexGrow: 1, gap: 6, paddingHorizontal: space.md, paddingTop: space.xxs },
+    row: { flexGrow: 1, gap: space.xxs, paddingHorizontal: space.md, paddingTop: space.xxs },
     slot: { flexGrow: 1, justifyContent: 'center' },
-    chip: { paddingHorizontal: 10, paddingVertical: 10, borderRadius: radius.chip },
+    chip: { paddingHorizontal: space.xs, paddingVertical: 10, borderRadius: radius.chip },
     onBar: { backgroundColor: colors.quiet },
     activeOnBar: { backgroundColor: colors.fill },
     onHeader: { backgroundColor: colors.headerChip },
