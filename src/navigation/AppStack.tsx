@@ -29,6 +29,8 @@ export const AppStack = () => {
                     screenOptions={{
                         headerShown: false,
                         presentation,
+                        // From iOS 26 a swipe anywhere would go back, even one along the seek bar.
+                        fullScreenGestureEnabled: false,
                         animation: useReducedMotion() ? 'none' : 'slide_from_right',
                     }}
                 >

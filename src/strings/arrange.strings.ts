@@ -1,7 +1,8 @@
-import { counted } from './count.strings';
+import { counted, figure } from './count.strings';
 
 export const arrangeStrings = {
     search: 'Find an item',
+    aisleRow: (aisle: string, items: number) => `${aisle} · ${figure(items)}`,
     drag: (name: string) => `Drag ${name}`,
     fold: (aisle: string) => `Fold ${aisle}`,
     unfold: (aisle: string) => `Unfold ${aisle}`,

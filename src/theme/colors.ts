@@ -31,7 +31,6 @@ const light = {
     toast: '#1A1A1A',
     onToast: '#FFAB8A',
     scrim: '#00000080',
-    clear: 'transparent',
 };
 
 export type Palette = typeof light;

@@ -3,6 +3,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { commonStrings } from '../../strings/common.strings';
 import { themed } from '../../theme/themed';
 import { EmptyState } from '../shared/EmptyState';
+import { ReadableStatusBar } from '../shared/ReadableStatusBar';
 
 interface HaltProps {
     icon: LucideIcon;
@@ -14,6 +15,7 @@ interface HaltProps {
 /** Stands in for the whole app when it cannot go on. */
 export const Halt = ({ onRetry, ...words }: HaltProps) => (
     <SafeAreaView role="main" style={useStyles().screen}>
+        <ReadableStatusBar />
         <EmptyState {...words} action={{ label: commonStrings.tryAgain, onPress: onRetry }} />
     </SafeAreaView>
 );

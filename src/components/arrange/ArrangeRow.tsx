@@ -64,7 +64,7 @@ export const ArrangeRow = memo(({ storeId, row, canDrag }: ArrangeRowProps) => {
                         <Chevron size={24} color={colors.muted} />
                     </View>
                     <AppText size="label" bold>
-                        {`${name} · ${row.itemNames.length}`}
+                        {arrangeStrings.aisleRow(name, row.itemNames.length)}
                     </AppText>
                 </Tappable>
             ) : (

@@ -28,11 +28,11 @@ export const DragList = <Row,>({ onReorder, ...rest }: ReorderableListProps<Row>
     const [screensDragged, setScreensDragged] = useState(0);
     const origin = useSharedValue(0);
     const lifted = useSharedValue(false);
-    // Vertical only, so that the swipe back still works.
+    // It waits for a clear vertical move, so that taps and the swipe back still work.
     const pan = useMemo(
         () =>
             Gesture.Pan()
-                .activeOffsetY([-4, 4])
+                .activeOffsetY([-10, 10])
                 .onTouchesDown(() => lifted.set(false))
                 .onTouchesUp(() => lifted.set(true)),
         [lifted],

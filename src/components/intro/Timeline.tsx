@@ -1,10 +1,11 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import film from '../../assets/intro/intro.json';
 import type { PlaybackControl } from '../../hooks/usePlayback';
 import { introStrings } from '../../strings/intro.strings';
 import { space } from '../../theme/spacing';
 import { Adjustable } from '../shared/Adjustable';
 import { AppText } from '../shared/AppText';
+import { Progress } from '../shared/Progress';
 import { ProgressBar } from '../shared/ProgressBar';
 
 const STEP_SECONDS = 5;
@@ -18,7 +19,6 @@ export const Timeline = ({ playback: { state, seek } }: { playback: PlaybackCont
         state.status === 'ended' ? film.seconds : Math.min(state.position, film.seconds);
     const second = Math.floor(position);
     const timeLeft = introStrings.timeLeft(film.seconds - second);
-    const bar = <ProgressBar share={position / film.seconds} />;
     return (
         <>
             {state.unlocked ? (
@@ -31,21 +31,15 @@ export const Timeline = ({ playback: { state, seek } }: { playback: PlaybackCont
                     onChange={to => seek(Math.min(to, LAST_STOP))}
                     style={styles.bar}
                 >
-                    {bar}
+                    <ProgressBar share={position / film.seconds} />
                 </Adjustable>
             ) : (
-                <View
-                    accessible
-                    role="progressbar"
-                    aria-label={introStrings.position}
-                    aria-valuemin={0}
-                    aria-valuemax={film.seconds}
-                    aria-valuenow={second}
-                    aria-valuetext={timeLeft}
-                    style={styles.bar}
-                >
-                    {bar}
-                </View>
+                <Progress
+                    label={introStrings.position}
+                    value={position}
+                    max={film.seconds}
+                    valueText={timeLeft}
+                />
             )}
             <AppText size="caption" color="muted" inBar style={styles.time}>
                 {timeLeft}

@@ -5,7 +5,7 @@ import { listStrings } from '../../strings/list.strings';
 import { space } from '../../theme/spacing';
 import type { StoreId } from '../../types/records';
 import { AppText } from '../shared/AppText';
-import { ProgressBar } from '../shared/ProgressBar';
+import { Progress } from '../shared/Progress';
 
 export const TripProgress = ({ storeId }: { storeId: StoreId }) => {
     const total = useSelectedCount(storeId);
@@ -15,17 +15,13 @@ export const TripProgress = ({ storeId }: { storeId: StoreId }) => {
     if (total === 0) return null;
     const text = listStrings.progress(picked, total);
     return (
-        <View
-            accessible
-            role="progressbar"
-            aria-label={listStrings.progressLabel}
-            aria-valuemin={0}
-            aria-valuemax={total}
-            aria-valuenow={picked}
-            aria-valuetext={text}
-            style={styles.row}
-        >
-            <ProgressBar share={picked / total} />
+        <View style={styles.row}>
+            <Progress
+                label={listStrings.progressLabel}
+                value={picked}
+                max={total}
+                valueText={text}
+            />
             <AppText size="caption" bold inBar>
                 {text}
             </AppText>

@@ -1,4 +1,4 @@
-import { useImperativeHandle, useRef, useState, type Ref } from 'react';
+import { memo, useImperativeHandle, useRef, useState, type Ref } from 'react';
 import { Text, View } from 'react-native';
 import { initialsOf } from '../../domain/alphabet';
 import type { Item } from '../../domain/catalog';
@@ -24,6 +24,12 @@ interface LetterRailProps {
     onJump: (index: number) => void;
     ref?: Ref<LetterRailRef>;
 }
+
+const Letter = memo(({ letter }: { letter?: string }) => (
+    <Text allowFontScaling={false} style={useStyles().letter}>
+        {letter}
+    </Text>
+));
 
 export const LetterRail = ({ items, onJump, ref }: LetterRailProps) => {
     const styles = useStyles();
@@ -65,14 +71,11 @@ export const LetterRail = ({ items, onJump, ref }: LetterRailProps) => {
                     onJump(initials[next]?.index ?? 0);
                 }}
             >
-                {count > 0 && (
-                    <Text
-                        allowFontScaling={false}
-                        style={[styles.letters, { lineHeight: height / count }]}
-                    >
-                        {drawn.join('\n')}
-                    </Text>
-                )}
+                <View style={styles.letters}>
+                    {drawn.map(letter => (
+                        <Letter key={letter} letter={letter} />
+                    ))}
+                </View>
             </Adjustable>
         </View>
     );
@@ -85,6 +88,11 @@ const useStyles = themed(colors => ({
         position: 'absolute',
         right: 0,
         width: space.xl,
+        height: '100%',
+        justifyContent: 'space-around',
+    },
+    letter: {
+        lineHeight: LETTER_HEIGHT,
         textAlign: 'center',
         fontFamily: fonts.bold,
         fontSize: 12,

@@ -1,9 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useContext, type ReactNode } from 'react';
-import { KeyboardAvoidingView, StatusBar, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { shadow, space } from '../../theme/spacing';
-import { SchemeContext, themed } from '../../theme/themed';
+import { themed } from '../../theme/themed';
+import { ReadableStatusBar } from './ReadableStatusBar';
 import { SaveFailure } from './SaveFailure';
 import { ToastHost } from './ToastHost';
 
@@ -21,14 +22,11 @@ interface FrameProps {
 export const Frame = ({ header, footer, branded, plain, children }: FrameProps) => {
     const styles = useStyles();
     const { top, bottom, left, right } = useSafeAreaInsets();
-    const isDark = useContext(SchemeContext) === 'dark';
     const isFocused = useIsFocused();
     const sides = { paddingLeft: left, paddingRight: right };
     return (
         <View role="main" style={[styles.screen, plain && styles.plain, sides]}>
-            {isFocused && (
-                <StatusBar barStyle={branded || isDark ? 'light-content' : 'dark-content'} />
-            )}
+            {isFocused && <ReadableStatusBar onOrange={branded} />}
             <View style={[styles.statusBar, branded && styles.branded, { height: top }]} />
             {header}
             <KeyboardAvoidingView behavior="padding" style={styles.body}>

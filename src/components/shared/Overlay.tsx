@@ -20,7 +20,7 @@ interface OverlayProps {
 /** What sheets and dialogs share: the scrim, focus, the keyboard, and every way of backing out. */
 export const Overlay = ({ label, align, children }: OverlayProps) => {
     const styles = useStyles();
-    const { top } = useSafeAreaInsets();
+    const { top, left, right } = useSafeAreaInsets();
     const modal = useRef<View>(null);
     useAnnouncement(label);
     useLayoutEffect(() => systemService.onBack(closeOverlay), []);
@@ -41,7 +41,11 @@ export const Overlay = ({ label, align, children }: OverlayProps) => {
             </Animated.View>
             <KeyboardAvoidingView
                 behavior="padding"
-                style={[styles.room, { justifyContent: align, paddingTop: top + space.md }]}
+                style={[
+                    styles.room,
+                    { justifyContent: align, paddingTop: top + space.md },
+                    { paddingLeft: left, paddingRight: right },
+                ]}
             >
                 {children}
             </KeyboardAvoidingView>

@@ -36,6 +36,7 @@ export const Sheet = ({ title, detail, emblem, dismiss, confirm, tall, children 
     const grabbedAt = useRef(0);
     const pull = useSharedValue(0);
     const pulled = useAnimatedStyle(() => ({ transform: [{ translateY: pull.get() }] }));
+    const springBack = () => pull.set(withTiming(0, motion.ease));
     const height = tall ? styles.tall : styles.fitted;
     const content = (
         <>
@@ -76,8 +77,9 @@ export const Sheet = ({ title, detail, emblem, dismiss, confirm, tall, children 
                         onResponderRelease={({ nativeEvent }) =>
                             nativeEvent.pageY - grabbedAt.current > PULL_TO_CLOSE
                                 ? closeOverlay()
-                                : pull.set(withTiming(0, motion.ease))
+                                : springBack()
                         }
+                        onResponderTerminate={springBack}
                     >
                         <View style={styles.handle} />
                     </View>

@@ -1,8 +1,7 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import { useCallback, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { systemService } from '../../services/device/system.service';
+import { useGoBack } from '../../hooks/useGoBack';
 import { commonStrings } from '../../strings/common.strings';
 import { size, space } from '../../theme/spacing';
 import { themed } from '../../theme/themed';
@@ -19,19 +18,11 @@ interface TopBarProps {
 /** The header of every screen but Main. */
 export const TopBar = ({ title, buttons, children }: TopBarProps) => {
     const styles = useStyles();
-    const navigation = useNavigation();
-    useFocusEffect(
-        useCallback(() => systemService.onBack(() => navigation.goBack()), [navigation]),
-    );
+    const leave = useGoBack();
     return (
         <View style={styles.bar}>
             <View style={styles.row}>
-                <IconButton
-                    round
-                    icon={ArrowLeft}
-                    label={commonStrings.back}
-                    onPress={() => navigation.goBack()}
-                />
+                <IconButton round icon={ArrowLeft} label={commonStrings.back} onPress={leave} />
                 <AppText role="heading" aria-level={1} bold inBar style={styles.title}>
                     {title}
                 </AppText>

@@ -1,4 +1,5 @@
 import { asOneLine, cutLine } from '../../domain/lines';
+import { commonStrings } from '../../strings/common.strings';
 import type { FileExtension, FileRefusal, OpenRequest, OpenResult } from '../../types/files';
 
 export const MIME_TYPES: Record<FileExtension, string> = {
@@ -14,7 +15,7 @@ const OUTER_DOTS = /^[. ]+|[. ]+$/g;
 
 export const safeFileName = (name: string, extension: FileExtension) => {
     const stem = cutLine(asOneLine(name)).replace(UNSAFE_IN_NAME, ' ').replace(OUTER_DOTS, '');
-    return `${stem || 'Aislewalk'}.${extension}`;
+    return `${stem || commonStrings.appName}.${extension}`;
 };
 
 interface PickedFile {
