@@ -10,27 +10,36 @@ const LINES_THAT_MATTER = 3;
 
 export const listOf = oncePer((version: Version) => parseText(version.text).list);
 
-/** Whether going from one list text to the next drops more than ordinary typing does. */
-const losesMuch = (before: string, after: string) => {
-    const kept = new Set(after.split('\n'));
-    return before.split('\n').filter(line => !kept.has(line)).length >= LINES_THAT_MATTER;
+type Text = Pick<Version, 'text'>;
+
+const linesOf = oncePer(({ text }: Text) => new Set(text.split('\n')));
+
+/** Whether `before` has more lines that none of the others has than ordinary typing would drop. */
+const losesMuch = (before: Text, others: Text[]) => {
+    const kept = others.map(linesOf);
+    const lost = Array.from(linesOf(before)).filter(line => !kept.some(lines => lines.has(line)));
+    return lost.length >= LINES_THAT_MATTER;
 };
 
 /** Whether an edit drops most of the list, or lines that the newest version does not hold. */
-export const dropsUnkeptWork = (list: StoreList, next: StoreList, [newest]: Version[]) => {
+export const dropsUnkeptWork = (list: StoreList, next: StoreList, versions: Version[]) => {
     const dropsMost = next.itemOrder.length < list.itemOrder.length / 2;
-    const safe = dropsMost ? '' : (newest?.text ?? '');
-    return losesMuch(toText(list), `${toText(next)}\n${safe}`);
+    const newest = dropsMost ? [] : versions.slice(0, 1);
+    return losesMuch({ text: toText(list) }, [{ text: toText(next) }, ...newest]);
+};
+
+const kindOf = (version: Version, next: Text) => {
+    if (version.reason !== 'edit') return 'replaced';
+    return losesMuch(version, [next]) ? 'cut' : 'typed';
 };
 
 const bounded = (versions: Version[], currentText: string) => {
     const counts = { replaced: 0, cut: 0, typed: 0 };
     const characters = { ...counts };
-    return versions.filter(({ reason, text }, index) => {
-        const edit = losesMuch(text, versions[index - 1]?.text ?? currentText) ? 'cut' : 'typed';
-        const kind = reason === 'edit' ? edit : 'replaced';
+    return versions.filter((version, index) => {
+        const kind = kindOf(version, versions[index - 1] ?? { text: currentText });
         counts[kind] += 1;
-        characters[kind] += text.length;
+        characters[kind] += version.text.length;
         return counts[kind] <= MOST_VERSIONS[kind] && characters[kind] <= MOST_CHARACTERS;
     });
 };

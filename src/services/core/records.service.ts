@@ -13,6 +13,7 @@ interface Reading {
 export const openRecordKeeper = (storage: KeyValueStorage) => {
     const journal = openJournal(storage);
     const seen = new Map<string, string | undefined>();
+    let staged: Partial<Records> = {};
 
     const setAside = (key: RecordKey, text: string, copy = 1): void => {
         const asideKey = `damaged:${key}:${copy}`;
@@ -41,14 +42,17 @@ export const openRecordKeeper = (storage: KeyValueStorage) => {
             return reading;
         },
 
-        stage: (changes: Partial<Records>) => {
-            for (const [key, record] of Object.entries(changes)) {
+        stage: (changes: Partial<Records>) => void Object.assign(staged, changes),
+
+        /** Whether everything is now stored. A record staged many times is serialised once. */
+        flush: () => {
+            for (const [key, record] of Object.entries(staged)) {
                 const text = JSON.stringify(record);
                 if (text !== seen.get(key)) journal.stage(key, text);
                 seen.set(key, text);
             }
+            staged = {};
+            return journal.flush();
         },
-
-        flush: journal.flush,
     };
 };
