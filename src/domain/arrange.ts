@@ -18,6 +18,12 @@ export const linesOfItems = (lines: Lines, names: readonly string[]): number[] =
     return lines.flatMap((line, index) => (keys.has(itemKey(line)) ? [index] : []));
 };
 
+/** The index from which every line, to the end of the list, holds one of these items. */
+export const tailStart = (lines: Lines, names: readonly string[]): number => {
+    const held = new Set(linesOfItems(lines, names));
+    return lines.findLastIndex((_, index) => !held.has(index)) + 1;
+};
+
 /** Puts the chosen lines, in their present order, straight after line `after`. */
 export const moveLines = (lines: Lines, chosen: readonly number[], after: number): string[] => {
     const moving = new Set(chosen);

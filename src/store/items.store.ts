@@ -1,4 +1,4 @@
-import { linesOfItems, moveLines } from '../domain/arrange';
+import { linesOfItems, moveLines, tailStart } from '../domain/arrange';
 import { withItemRenamed } from '../domain/catalog';
 import { fromLines, toLines } from '../domain/lines';
 import { itemKey } from '../domain/text';
@@ -36,12 +36,13 @@ export const changeLines = (
 export const moveItems = (id: StoreId, names: readonly string[], after: number) =>
     changeLines(id, lines => moveLines(lines, linesOfItems(lines, names), after), names);
 
-/** Moves whole aisles. Unplaced items only lie under the last heading, so they stay at the end. */
+/** Moves whole aisles. Unplaced items that end the list belong to none, so they stay there. */
 export const moveAisles = (id: StoreId, move: (lines: string[]) => string[], names: string[]) => {
     const { unplaced } = records()[`store:${id}`];
     const change = (lines: string[]) => {
+        const waiting = lines.slice(tailStart(lines, unplaced));
         const moved = move(lines);
-        return moveLines(moved, linesOfItems(moved, unplaced), Infinity);
+        return moveLines(moved, linesOfItems(moved, waiting), Infinity);
     };
     const placed = names.filter(name => !unplaced.includes(name));
     return changeLines(id, change, placed);

@@ -140,3 +140,13 @@ test('a duplicated item takes its other line along, so the move counts', async (
     await app.press('Arrange', 'Options for milk', 'Move after…', 'After tea');
     expect(route()).toBe('bread, tea, milk, Milk');
 });
+
+test('an aisle move leaves an unplaced item alone once others follow it', async () => {
+    await app.launch({ stores: { 2: { lines: ROUTE.split(', ') } } });
+    await name('Search', 'figs', 'Add “figs” to this store', 'At the end', 'Setup');
+    await name('Walking order', `${app.editorText()}\nbutter`, 'Arrange');
+    await app.press('Options for Fruit', 'Move after…', 'After Bakery');
+    expect(route()).toBe(
+        '## Bakery, bread, ## Fruit, apples, pears, ## Dairy, milk, eggs, figs, butter',
+    );
+});

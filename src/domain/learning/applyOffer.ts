@@ -1,6 +1,6 @@
 import type { MoveOffer } from '../../types/learning';
 import type { StoreList } from '../../types/records';
-import { linesOfItems, moveAisle, moveLines, START } from '../arrange';
+import { linesOfItems, moveAisle, moveLines, START, tailStart } from '../arrange';
 import { fromLines, kindOf, toLines } from '../lines';
 
 /** The anchor's line, or the last of the nearer items that have already gathered beside it. */
@@ -32,9 +32,7 @@ export const applyOffer = (list: StoreList, offer: MoveOffer): StoreList => {
 
     const [member] = linesOfItems(lines, offer.itemNames.slice(0, 1));
     if (member === undefined) return fromLines(lines);
-    const waiting = new Set(linesOfItems(lines, offer.waiting));
-    let end = lines.length;
-    while (end - 1 > beside && waiting.has(end - 1)) end--;
+    const end = Math.max(beside + 1, tailStart(lines, offer.waiting));
     const after = isAfter ? beside : lineAboveAisle(lines, beside);
     return fromLines([...moveAisle(lines.slice(0, end), member, after), ...lines.slice(end)]);
 };
