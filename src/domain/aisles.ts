@@ -1,10 +1,9 @@
 import type { Store, StoreList } from '../types/records';
 import { catalogOf } from './catalog';
-import { headingTitle, kindOf } from './lines';
+import { headingTitle, isHeading } from './lines';
 import { itemKey } from './text';
 
-const headingsOf = (list: StoreList) =>
-    list.hashLines.filter(line => kindOf(line.text) === 'heading');
+const headingsOf = (list: StoreList) => list.hashLines.filter(line => isHeading(line.text));
 
 /** How many named aisles hold an item. */
 export const countAisles = (list: StoreList) =>

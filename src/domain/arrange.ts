@@ -1,4 +1,4 @@
-import { headingLine, kindOf } from './lines';
+import { headingLine, isHeading, kindOf } from './lines';
 import { itemKey } from './text';
 
 // These rules work on a list's lines (see `toLines`). A place is the index of the line to follow.
@@ -9,8 +9,6 @@ type Lines = readonly string[];
 export const START = -1;
 
 const NO_AISLE = headingLine('');
-
-const isHeading = (line: string) => kindOf(line) === 'heading';
 
 /** The indices of every line that holds one of these items, duplicates included. */
 export const linesOfItems = (lines: Lines, names: readonly string[]): number[] => {

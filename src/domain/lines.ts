@@ -25,6 +25,7 @@ export const kindOf = (line: string): LineKind => {
 };
 
 export const isItem = (line: string) => kindOf(line) === 'item';
+export const isHeading = (line: string) => kindOf(line) === 'heading';
 
 /** A bare `##` has an empty title: it ends an aisle without naming the next. */
 export const headingTitle = (line: string) => line.replace(/^#+/, '').trim();
@@ -56,7 +57,7 @@ export const asOneLine = (text: string) => splitLines(text).join(' ');
 export const fromLines = (lines: readonly string[]): StoreList => {
     const list: StoreList = { itemOrder: [], hashLines: [] };
     for (const text of lines) {
-        if (kindOf(text) === 'item') list.itemOrder.push(text);
+        if (isItem(text)) list.itemOrder.push(text);
         else list.hashLines.push({ at: list.itemOrder.length, text });
     }
     return list;

@@ -35,6 +35,8 @@ export const useDictation = create<Walk>(() => ({
     lastWasCut: false,
 }));
 
+export const useIsDictating = () => useDictation(walk => walk.view.phase !== 'idle');
+
 const isFull = (id: StoreId) => records()[`store:${id}`].itemOrder.length >= MAX_ITEMS;
 
 const savePhrase = (phrase: string): PhraseOutcome => {

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, type RefObject } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { inputService } from '../../services/device/input.service';
-import { useDictation } from '../../store/dictation.store';
+import { useDictation, useIsDictating } from '../../store/dictation.store';
 import { finishTyping, typeText, useEditing } from '../../store/editor.store';
 import { dismissToast } from '../../store/toast.store';
 import { setupStrings } from '../../strings/setup.strings';
@@ -18,7 +18,7 @@ interface OrderEditorProps {
 export const OrderEditor = ({ store, field }: OrderEditorProps) => {
     const text = useEditing(store, editing => editing.text);
     const spoken = useDictation(walk => walk.spoken);
-    const isListening = useDictation(walk => walk.view.phase !== 'idle');
+    const isListening = useIsDictating();
 
     const followSpeech = useEffectEvent(() => {
         if (field.current) inputService.showEnd(field.current, text.length);

@@ -1,7 +1,7 @@
 import Mic from 'lucide-react-native/icons/mic';
 import Square from 'lucide-react-native/icons/square';
 import { Keyboard, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
-import { startDictation, stopDictation, useDictation } from '../../store/dictation.store';
+import { startDictation, stopDictation, useIsDictating } from '../../store/dictation.store';
 import { dismissToast } from '../../store/toast.store';
 import { speechStrings } from '../../strings/speech.strings';
 import { space } from '../../theme/spacing';
@@ -17,7 +17,7 @@ import { SpokenCue } from './SpokenCue';
 const TOOLS_SHARE = 0.32;
 
 export const TextFooter = ({ store }: { store: Store }) => {
-    const isListening = useDictation(walk => walk.view.phase !== 'idle');
+    const isListening = useIsDictating();
     const maxHeight = useWindowDimensions().height * TOOLS_SHARE;
     const speak = () => {
         Keyboard.dismiss();

@@ -1,6 +1,6 @@
 import { useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type TextInput } from 'react-native';
-import { useDictation } from '../../store/dictation.store';
+import { useDictation, useIsDictating } from '../../store/dictation.store';
 import { useEditing } from '../../store/editor.store';
 import { setupStrings } from '../../strings/setup.strings';
 import { space } from '../../theme/spacing';
@@ -13,7 +13,7 @@ export const TextView = ({ store, modeRow }: { store: Store; modeRow: ReactNode 
     const page = useRef<ScrollView>(null);
     const editor = useRef<TextInput>(null);
     const spokenCut = useDictation(walk => Number(walk.lastWasCut));
-    const isListening = useDictation(walk => walk.view.phase !== 'idle');
+    const isListening = useIsDictating();
     const cut = useEditing(store, editing => editing.cut) + spokenCut;
     const over = useEditing(store, editing => editing.over);
 

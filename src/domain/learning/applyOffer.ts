@@ -1,7 +1,7 @@
 import type { MoveOffer } from '../../types/learning';
 import type { StoreList } from '../../types/records';
 import { linesOfItems, moveAisle, moveLines, START, tailStart } from '../arrange';
-import { fromLines, kindOf, toLines } from '../lines';
+import { fromLines, isHeading, isItem, toLines } from '../lines';
 
 /** The anchor's line, or the last of the nearer items that have already gathered beside it. */
 const lineToAdjoin = (lines: readonly string[], anchor: number, { kind, place }: MoveOffer) => {
@@ -10,13 +10,13 @@ const lineToAdjoin = (lines: readonly string[], anchor: number, { kind, place }:
     let edge = anchor;
     for (let index = anchor + step; index >= 0 && index < lines.length; index += step) {
         if (nearer.has(index)) edge = index;
-        else if (kind !== 'aisle' || kindOf(lines[index] ?? '') === 'item') break;
+        else if (kind !== 'aisle' || isItem(lines[index] ?? '')) break;
     }
     return edge;
 };
 
 const lineAboveAisle = (lines: readonly string[], index: number) =>
-    Math.max(START, lines.slice(0, index).map(kindOf).lastIndexOf('heading') - 1);
+    Math.max(START, lines.slice(0, index).findLastIndex(isHeading) - 1);
 
 /** The list with the offer's move made. It is unchanged if the items or their anchor are gone. */
 export const applyOffer = (list: StoreList, offer: MoveOffer): StoreList => {

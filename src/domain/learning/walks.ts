@@ -1,5 +1,5 @@
 import type { Tick, Trip } from '../../types/records';
-import { itemKey } from '../text';
+import { keyOf } from '../catalog';
 import type { Layout } from './layout';
 import { routeThrough, type Stop } from './route';
 
@@ -47,7 +47,7 @@ const readWalk = (layout: Layout, trip: Trip, tripsBack: number): Walk => {
     const stops: Stop[] = [];
     const unplaced: Walk['unplaced'] = [];
     trip.ticks.forEach((tick, turn) => {
-        const key = itemKey(tick.itemName);
+        const key = keyOf(tick);
         if (tick.view === 'alpha' || bursts.has(turn) || seen.has(key)) return;
         seen.add(key);
         const position = layout.positions.get(key);

@@ -1,4 +1,5 @@
 import type { ConnectivityService } from '../../types/speech';
+import { listenTo } from '../core/windowEvents.web';
 
 // NetInfo does not listen for `offline` in browsers that have `navigator.connection`.
 export const connectivityService: ConnectivityService = {
@@ -7,7 +8,6 @@ export const connectivityService: ConnectivityService = {
         if (!navigator.onLine) {
             listener();
         }
-        window.addEventListener('offline', listener);
-        return () => window.removeEventListener('offline', listener);
+        return listenTo(['offline'], listener);
     },
 };
