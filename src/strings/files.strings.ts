@@ -39,6 +39,7 @@ const notes: Record<ImportNoteKind, (count: number) => string> = {
         `${linesHave(count)} tab-separated columns. All but the first were left out`,
     columnsKept: count => `${linesHave(count)} tab-separated columns`,
     outsideTable: count => keptWithout('columns', count),
+    shortRows: count => `${linesHave(count)} a column missing, which may be the first`,
     split: count => `${were(count, 'line')} split into items at commas, semicolons or tabs`,
     notSplit: count =>
         `${counted(count, 'line')} may hold several items between commas, semicolons or tabs`,

@@ -42,6 +42,7 @@ export type ImportNoteKind =
     | 'columnsDropped'
     | 'columnsKept'
     | 'outsideTable'
+    | 'shortRows'
     | 'split'
     | 'notSplit'
     | 'markers'

@@ -136,6 +136,17 @@ describe('tab-separated columns', () => {
         expect(preview(text).offered).not.toContain('split');
     });
 
+    test('keeps a quoted first cell whole, even with a tab in it', () => {
+        expect(preview('"oat\tmilk"\t1|tea\t2').list.itemOrder).toEqual(['oat\tmilk', 'tea']);
+    });
+
+    test('names a row whose first cell is empty', () => {
+        const { notes } = preview(
+            'milk\tDairy\t1|jam\tJars\t1|figs\tFruit\t1|tea\tDrinks|\tTotal\t3',
+        );
+        expect(notes[1]).toMatchObject({ kind: 'shortRows', count: 1, examples: ['Total'] });
+    });
+
     test('names a line that is not part of the table', () => {
         expect(counts('Prices|milk\t1|tea\t2')).toEqual({ columnsDropped: 2, outsideTable: 1 });
     });

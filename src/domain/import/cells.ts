@@ -68,9 +68,23 @@ export const offerSplit = (lines: readonly string[]): Offer | null => {
     };
 };
 
-const firstTab = (line: string) => line.indexOf('\t', line.length - withoutMarker(line).length);
+const QUOTED_CELL = /^"(?:[^"]|""){1,200}"(?=\t)/;
+
+const firstTab = (line: string) =>
+    line.indexOf('\t', line.length - withoutMarker(line).replace(QUOTED_CELL, '').length);
 const firstCell = (line: string) => unquote(line.slice(0, firstTab(line)).trim());
 const otherCells = (line: string) => line.slice(firstTab(line)).trim();
+
+// A tab that starts a line may be an indent, so it is trimmed. An empty first cell then shows only
+// as a row that still has its price or quantity, yet fewer cells than most.
+const shortRows = (rows: readonly string[]) => {
+    const table = rows.map(row => ({ row, cells: otherCells(row).split(/\t\s*/) }));
+    const counts = table.map(({ cells }) => cells.length).sort((a, b) => b - a);
+    const usual = counts[Math.floor(rows.length / 2)] ?? 0;
+    return table
+        .filter(({ cells }) => cells.length < usual && !NOT_A_FIGURE.test(cells.at(-1) ?? ''))
+        .map(({ row }) => row);
+};
 
 /** Keeps the names from a table of names, aisles, prices and the like. */
 export const offerFirstColumn = (lines: readonly string[]): Offer | null => {
@@ -88,6 +102,7 @@ export const offerFirstColumn = (lines: readonly string[]): Offer | null => {
             notes: [
                 ...noteOn('columnsDropped', rows.map(otherCells)),
                 ...noteOn('outsideTable', isTable ? others : []),
+                ...noteOn('shortRows', shortRows(rows).map(firstCell)),
             ],
         }),
     };
