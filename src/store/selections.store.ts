@@ -1,6 +1,6 @@
 import { byItem, keyOf, withoutItem } from '../domain/catalog';
 import { MAX_COMMENT_LENGTH } from '../domain/limits';
-import { cutTo, itemKey } from '../domain/text';
+import { cutTo, itemKey, lengthOf } from '../domain/text';
 import { timestamp } from '../services/core/clock.service';
 import type { Records, Selection, StoreId } from '../types/records';
 import { commit, records, useRecords } from './records.store';
@@ -67,14 +67,19 @@ export const setPicked = (id: StoreId, key: string, picked: boolean) => {
     );
 };
 
-/** Moves a selection to another store. If it is selected there already, both comments are kept. */
-export const moveSelection = (from: StoreId, to: StoreId, key: string) =>
-    undoable(() => {
-        const moving = selectionOf(records(), from, key);
+/**
+ * Moves a selection to another store. If it is selected there already, both comments are kept.
+ * Returns null, changing nothing, when the two would not fit in one.
+ */
+export const moveSelection = (from: StoreId, to: StoreId, key: string) => {
+    const moving = selectionOf(records(), from, key);
+    const comments = new Set([moving?.comment, selectionOf(records(), to, key)?.comment]);
+    const comment = [...comments].filter(Boolean).join('; ');
+    if (lengthOf(comment) > MAX_COMMENT_LENGTH) return null;
+    return undoable(() => {
         if (!moving) return;
-        const comments = new Set([moving.comment, selectionOf(records(), to, key)?.comment]);
-        const comment = cutTo([...comments].filter(Boolean).join('; '), MAX_COMMENT_LENGTH);
         if (draftOf(records(), to, key) === '') setDraft(to, moving.itemName, comment);
         put(to, [newSelection(to, moving.itemName, comment)]);
         deselect(from, key);
     });
+};

@@ -1,3 +1,4 @@
+import { MAX_COMMENT_LENGTH } from '../domain/limits';
 import { figure } from './count.strings';
 
 const missing = 'not in store list';
@@ -19,6 +20,9 @@ export const listStrings = {
     takeOff: 'Remove from this trip',
     moveToStore: (store: string) => `Move to ${store}`,
     movedToStore: (name: string, store: string) => `Moved ${name} to ${store}`,
+    notMoved: 'Not moved',
+    commentsTooLong: (store: string) =>
+        `It is on your list for ${store} too, and its two comments come to over ${MAX_COMMENT_LENGTH} characters. Shorten one first.`,
     share: 'Share list as text',
     sharedLine: (name: string, comment: string, isMissing: boolean) =>
         `${name}${comment && ` – ${comment}`}${isMissing ? ` (${missing})` : ''}`,

@@ -95,6 +95,20 @@ test('an unpicked item moves, with its comment, to another store that lists it',
     expect(storage.read('selections:3')).toEqual([]);
 });
 
+test('a move keeps both comments whole, or is refused', async () => {
+    const milkWith = length => ({
+        lines: ['milk'],
+        selected: [{ itemName: 'milk', comment: 'x'.repeat(length) }],
+    });
+    await openList([MILK], { 3: milkWith(111), 4: milkWith(110) });
+    const before = Object.fromEntries(storage.disk);
+    await app.press('Options for milk', 'Move to Store 3');
+    expect(app.shows(/Store 3 too, .* over 120 characters/)).toBe(true);
+    expect(Object.fromEntries(storage.disk)).toEqual(before);
+    await app.press('OK', 'Options for milk', 'Move to Store 4');
+    expect(storage.read('selections:4')[0].comment).toBe(`2 litres; ${'x'.repeat(110)}`);
+});
+
 test('a row can be given a new place while shopping', async () => {
     await openList(['apples', 'bread', 'milk']);
     await app.press('Options for milk', 'Move after…');

@@ -14,6 +14,7 @@ import { commonStrings } from '../../strings/common.strings';
 import { listStrings } from '../../strings/list.strings';
 import { placeStrings } from '../../strings/place.strings';
 import type { Store, StoreId } from '../../types/records';
+import { Dialog } from '../shared/Dialog';
 import { Menu } from '../shared/Menu';
 import { MenuRow } from '../shared/MenuRow';
 import { PlaceSheet } from '../shared/PlaceSheet';
@@ -34,8 +35,12 @@ export const EntrySheet = ({ storeId, entry, picked }: EntrySheetProps) => {
         store => !picked && store.id !== storeId && catalogOf(store.itemOrder).has(key),
     );
 
-    const moveTo = (other: Store) =>
-        toast(listStrings.movedToStore(name, other.name), moveSelection(storeId, other.id, key));
+    const moveTo = (other: Store) => {
+        const undo = moveSelection(storeId, other.id, key);
+        if (undo) return toast(listStrings.movedToStore(name, other.name), undo);
+        const detail = listStrings.commentsTooLong(other.name);
+        openOverlay(<Dialog icon={StoreIcon} title={listStrings.notMoved} detail={detail} />);
+    };
 
     const askWhere = () =>
         openOverlay(
