@@ -25,6 +25,10 @@
     </head>
     <body>
         <div id="root"></div>
+        <!-- A browser would otherwise wait for the first text before it reads the fonts in. -->
+        <script>
+            document.fonts.forEach(font => font.load());
+        </script>
         <script type="module" src="./main.tsx"></script>
     </body>
 </html>
