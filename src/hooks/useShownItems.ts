@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { alphabetical } from '../domain/alphabet';
 import { byItem, type Item } from '../domain/catalog';
 import { search, type Found } from '../domain/search';
@@ -7,11 +7,12 @@ import { usualsOf } from '../domain/trips';
 import { usePicking } from '../store/picking.store';
 import { records, useRecords } from '../store/records.store';
 import type { StoreId } from '../types/records';
+import { useAfterPaint } from './useAfterPaint';
 
 /** While another screen covers Main, that screen shows a change first and Main follows. */
 const useItemOrder = (id: StoreId) => {
     const itemOrder = useRecords(state => state[`store:${id}`].itemOrder);
-    const earlier = useDeferredValue(itemOrder);
+    const earlier = useAfterPaint(itemOrder);
     return useNavigation().isFocused() ? itemOrder : earlier;
 };
 

@@ -2,10 +2,9 @@ import { useEffect } from 'react';
 import { alphabetical, initialsOf } from '../domain/alphabet';
 import { STORE_IDS } from '../domain/limits';
 import { searchKeysOf } from '../domain/search';
+import { afterPaint } from '../services/core/frame.service';
 import { records } from '../store/records.store';
 import type { StoreId } from '../types/records';
-
-const PAUSE_MS = 50;
 
 const warm = (id: StoreId) => {
     const items = alphabetical(records()[`store:${id}`].itemOrder);
@@ -16,17 +15,14 @@ const warm = (id: StoreId) => {
 /** Sorts and indexes one store at a time after launch, so that no switch or keystroke has to. */
 export const useWarmStores = () =>
     useEffect(() => {
-        let timer: ReturnType<typeof setTimeout> | undefined;
+        let cancel: (() => void) | undefined;
         const warmInTurn = ([id, ...others]: readonly StoreId[]) => {
             if (id === undefined) return;
-            timer = setTimeout(() => {
+            cancel = afterPaint(() => {
                 warm(id);
                 warmInTurn(others);
-            }, PAUSE_MS);
+            });
         };
-        const frame = requestAnimationFrame(() => warmInTurn(STORE_IDS));
-        return () => {
-            cancelAnimationFrame(frame);
-            clearTimeout(timer);
-        };
+        warmInTurn(STORE_IDS);
+        return () => cancel?.();
     }, []);

@@ -16,6 +16,8 @@ export interface InputService {
     dragSurface: object;
     /** Props that run a handler for each named key. */
     onKeys(handlers: Record<string, () => void>): object;
+    /** Props that make a Pressable act as the finger lifts, as it does on a phone. */
+    onLift(press: () => void): object;
     /** Props that make Tab follow the order on screen, which recycled rows do not keep. */
     tabsInVisibleOrder: object;
     /** Props that put a view beyond focus and screen readers. */
@@ -31,6 +33,8 @@ export interface InputService {
 export interface ScreenReaderService {
     /** For phones. A browser announces views by their `status` or `alert` role instead. */
     announce(message: string): void;
+    /** Props that ask a browser's screen reader to wait while a view's labels catch up. */
+    busy(isBusy: boolean): object;
     /** Resolves once a screen reader has had time to finish a few words. */
     pause(): Promise<void>;
 }

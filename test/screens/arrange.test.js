@@ -13,6 +13,7 @@ const openArrange = async more => {
 
 const name = async (field, text, ...buttons) => {
     app.type(field, text);
+    await app.wait(50);
     await app.press(...buttons);
 };
 

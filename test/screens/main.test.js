@@ -74,8 +74,7 @@ describe('search', () => {
         ['brcli', []],
     ])('for %j finds %j', async (query, found) => {
         await launchWith(ITEMS);
-        app.type('Search', query);
-        await app.wait(50);
+        await app.search(query);
         expect(app.rows()).toEqual(found);
         expect(app.shows('Did you mean…')).toBe(false);
     });
@@ -84,7 +83,7 @@ describe('search', () => {
         'forgives the slip %s',
         async query => {
             await launchWith(ITEMS);
-            app.type('Search', query);
+            await app.search(query);
             expect(app.rows()).toEqual(['broccoli']);
             expect(app.shows('Did you mean…')).toBe(true);
         },
@@ -92,7 +91,7 @@ describe('search', () => {
 
     test('selects its text after a pick, so the next letters replace it', async () => {
         await launchWith(ITEMS);
-        app.type('Search', 'ric');
+        await app.search('ric');
         await app.tap('rice');
         expect(TextInput.prototype.setSelection).toHaveBeenLastCalledWith(0, 3);
     });
@@ -147,7 +146,7 @@ describe('adding an item from search', () => {
         ['At the end', ['apples', 'pears', 'milk', 'figs'], ['figs']],
     ])('%s', async (place, itemOrder, unplaced) => {
         await launchWith(LINES);
-        app.type('Search', 'figs');
+        await app.search('figs');
         await app.press('Add “figs” to this store', place);
         expect(storage.read('store:2')).toMatchObject({ itemOrder, unplaced });
         expect(app.row('figs')).toBeChecked();
@@ -158,13 +157,13 @@ describe('adding an item from search', () => {
 
     test('is not offered for an exact match', async () => {
         await launchWith(LINES);
-        app.type('Search', 'Milk');
+        await app.search('Milk');
         expect(app.hasButton(/to this store/)).toBe(false);
     });
 
     test('is refused in a full store', async () => {
         await launchWith(numberedItems(1000));
-        app.type('Search', 'figs');
+        await app.search('figs');
         await app.press('Add “figs” to this store');
         expect(app.shows(/This store is full.*1 over/)).toBe(true);
         expect(storage.read('store:2').itemOrder).toEqual(numberedItems(1000));

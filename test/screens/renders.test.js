@@ -1,3 +1,4 @@
+import { screen } from '@testing-library/react-native';
 import { numberedItems } from '../../dev/sampleData.mjs';
 import { storage } from '../standins/memoryStorage';
 import * as app from '../support/phoneApp';
@@ -8,13 +9,17 @@ const mockTexts = [];
 jest.mock('../../src/components/shared/AppText', () => {
     const real = jest.requireActual('../../src/components/shared/AppText');
     const AppText = props => {
-        mockTexts.push(String(props.children));
-        return <real.AppText {...props} />;
+        const id = require('react').useId();
+        mockTexts.push(id);
+        return <real.AppText {...props} testID={id} />;
     };
     return { ...real, AppText };
 });
 
 const ITEMS = numberedItems(1000).reverse();
+
+const wordsIn = node => node?.children?.map(wordsIn).join('') ?? node;
+const wordsOf = id => wordsIn(screen.queryByTestId(id, { includeHiddenElements: true }));
 
 const costOf = async action => {
     await app.wait(2000);
@@ -24,7 +29,7 @@ const costOf = async action => {
     await action();
     const comparisons = compare.mock.calls.length;
     compare.mockRestore();
-    return { rendered: [...mockTexts].sort(), comparisons, writes: [...storage.writes] };
+    return { rendered: mockTexts.map(wordsOf).sort(), comparisons, writes: [...storage.writes] };
 };
 
 test.each([0, 50])('with %i trips, a tap on Main renders one row and the counts', async count => {
@@ -39,7 +44,7 @@ test.each([0, 50])('with %i trips, a tap on Main renders one row and the counts'
 
 test('a search keystroke neither sorts nor writes, while a changed list does both', async () => {
     await app.launch({ stores: { 2: { lines: ITEMS.slice(1) } } });
-    const keystroke = await costOf(() => app.type('Search', 'figs'));
+    const keystroke = await costOf(() => app.search('figs'));
     expect(keystroke).toMatchObject({ comparisons: 0, writes: [] });
     const addition = await costOf(() => app.press('Add “figs” to this store', 'At the end'));
     expect(addition.comparisons).toBeGreaterThan(0);

@@ -133,7 +133,7 @@ describe('an offered move', () => {
 
     test('gives an item with no place one after a single trip', async () => {
         await launchWith({ selected: ['apples', 'bread', 'cheese'] });
-        app.type('Search', 'figs');
+        await app.search('figs');
         await app.press('Add “figs” to this store', 'At the end');
         await shop(['apples', 'figs', 'bread', 'cheese']);
         await app.press('Move it');

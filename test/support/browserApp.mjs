@@ -27,9 +27,13 @@ const untilStill = async () => {
 
 /** The app in one tab, found by role and name as a screen reader would find it. */
 export const shopperAt = page => {
-    const button = name => page.getByRole('button', { name, exact: true });
-    const row = name => page.getByRole('checkbox', { name: rowName(name) });
-    const rows = () => page.getByRole('checkbox').evaluateAll(namesFromTop);
+    const ready = page.locator(':not([aria-busy=true] *)');
+    const button = name => page.getByRole('button', { name, exact: true }).and(ready);
+    const row = name => page.getByRole('checkbox', { name: rowName(name) }).and(ready);
+    const rows = async keyboard => {
+        await page.waitForFunction(() => !document.querySelector('[aria-busy=true]'));
+        return page.getByRole('checkbox').evaluateAll(namesFromTop, keyboard);
+    };
     const app = {
         button,
         row,
@@ -81,8 +85,7 @@ export const shopperAt = page => {
         },
         settle: () => page.evaluate(untilStill),
         /** The rows that a thumb could tap without scrolling, above a keyboard of this height. */
-        rowsInReach: (keyboard = 0) =>
-            page.getByRole('checkbox').evaluateAll(namesFromTop, keyboard),
+        rowsInReach: (keyboard = 0) => rows(keyboard),
         expectOrder: (names, id = 2) =>
             expect.poll(async () => (await app.saved(`store:${id}`)).itemOrder).toEqual(names),
         saved: key => page.evaluate(k => JSON.parse(localStorage.getItem(`aislewalk\\${k}`)), key),

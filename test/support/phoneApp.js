@@ -91,6 +91,11 @@ export const tap = (...names) => pressEach(names, row);
 export const flip = (...names) => pressEach(names, name => screen.getByRole('switch', { name }));
 export const type = (name, text) => fireEvent.changeText(field(name), text);
 
+export const search = async text => {
+    type('Search', text);
+    await wait(400);
+};
+
 export const comment = async (item, text) => {
     await press(new RegExp(`^(Add comment to|Edit comment on) ${item}$`));
     type(`Comment for ${item}`, text);

@@ -53,9 +53,7 @@ export const ArrangeView = ({ store, modeRow }: { store: Store; modeRow: ReactNo
             <DragList
                 data={rows}
                 keyExtractor={keyOf}
-
                 onReorder={drop}
-
                 renderItem={({ item }) => (
                     <ArrangeRow storeId={store.id} row={item} canDrag={!isSearching} />
                 )}

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useListRows, type ListRow } from '../../hooks/useListRows';
 import { useSelectedCount } from '../../store/selections.store';
 import { changeSettings, useSetting } from '../../store/settings.store';
@@ -38,10 +38,13 @@ export const Entries = memo(({ store }: { store: Store }) => {
     }
     return (
         <LongList
-            key={view}
+            subject={view}
             data={rows}
             getItemType={kindOf}
-            contentContainerStyle={[styles.content, rows[0]?.kind === 'entry' && styles.untitled]}
+            contentContainerStyle={styles.content}
+            ListHeaderComponent={
+                rows[0]?.kind === 'entry' ? <View style={styles.untitled} /> : null
+            }
             renderItem={({ item: row }) =>
                 row.kind === 'aisle' ? (
                     <SectionTitle text={row.title} spaced />
@@ -55,5 +58,5 @@ export const Entries = memo(({ store }: { store: Store }) => {
 
 const styles = StyleSheet.create({
     content: { paddingHorizontal: space.md, paddingBottom: TOAST_ROOM },
-    untitled: { paddingTop: space.md },
+    untitled: { height: space.md },
 });

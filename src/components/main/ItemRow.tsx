@@ -1,12 +1,11 @@
 import MessageSquarePlus from 'lucide-react-native/icons/message-square-plus';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
-import { memo } from 'react';
+import type { ReactNode, RefObject } from 'react';
 import { View } from 'react-native';
 import type { Item } from '../../domain/catalog';
 import { hapticsService } from '../../services/device/haptics.service';
-import { closeComment, openComment, usePicking } from '../../store/picking.store';
-import { useRecords } from '../../store/records.store';
-import { deselect, draftOf, select, selectionOf } from '../../store/selections.store';
+import { closeComment, openComment } from '../../store/picking.store';
+import { deselect, select } from '../../store/selections.store';
 import { mainStrings } from '../../strings/main.strings';
 import { size, space } from '../../theme/spacing';
 import { themed } from '../../theme/themed';
@@ -18,37 +17,36 @@ import { IconButton } from '../shared/IconButton';
 import { Tappable } from '../shared/Tappable';
 import { CommentField } from './CommentField';
 
-interface LiveItemRowProps {
+export interface ItemInStore {
     storeId: StoreId;
     item: Item;
-    onSelected: () => void;
 }
 
-interface ItemRowProps extends LiveItemRowProps {
+export interface ItemRowProps extends ItemInStore {
+    /** The item's name, which may change before the rest of the row is rendered again. */
+    children: ReactNode;
+    /** The item that `children` names now, which is the one that a tap is for. */
+    named: RefObject<ItemInStore>;
+    onSelected: () => void;
     /** The selection's comment; undefined while the item is not selected. */
     comment: string | undefined;
     draft: string;
     commenting: boolean;
 }
 
-export const ItemRow = ({
-    storeId,
-    item,
-    onSelected,
-    comment,
-    draft,
-    commenting,
-}: ItemRowProps) => {
+export const ItemRow = (props: ItemRowProps) => {
     const styles = useStyles();
+    const { storeId, item, children, named, onSelected, comment, draft, commenting } = props;
     const { key, name } = item;
     const selected = comment !== undefined;
     const typed = draft.trim();
 
     const toggle = () => {
+        const tapped = named.current;
         hapticsService.play('tick');
-        closeComment(key);
-        if (selected) return void deselect(storeId, key);
-        select(storeId, [name]);
+        closeComment(tapped.item.key);
+        if (selected) return void deselect(tapped.storeId, tapped.item.key);
+        select(tapped.storeId, [tapped.item.name]);
         onSelected();
     };
 
@@ -64,7 +62,7 @@ export const ItemRow = ({
                 >
                     <CheckMark on={selected} />
                     <View style={styles.words}>
-                        <AppText bold={selected}>{name}</AppText>
+                        <AppText bold={selected}>{children}</AppText>
                         {typed !== '' && !commenting && (
                             <AppText size="caption" color="muted">
                                 {typed}
@@ -77,7 +75,9 @@ export const ItemRow = ({
                     color={typed || commenting ? 'accent' : 'muted'}
                     label={typed ? mainStrings.editComment(name) : mainStrings.addComment(name)}
                     aria-expanded={commenting}
-                    onPress={() => (commenting ? closeComment(key) : openComment(key))}
+                    onPress={() =>
+                        commenting ? closeComment(key) : openComment(named.current.item.key)
+                    }
                 />
             </View>
             {commenting && (
@@ -102,19 +102,6 @@ export const ItemRow = ({
         </View>
     );
 };
-
-/** A row that follows its own item and nothing else, so a tap renders one row. */
-export const LiveItemRow = memo((props: LiveItemRowProps) => {
-    const { storeId, item } = props;
-    return (
-        <ItemRow
-            {...props}
-            comment={useRecords(state => selectionOf(state, storeId, item.key)?.comment)}
-            draft={useRecords(state => draftOf(state, storeId, item.key))}
-            commenting={usePicking(state => state.commenting === item.key)}
-        />
-    );
-});
 
 const useStyles = themed(colors => ({
     row: {

@@ -31,7 +31,7 @@ const Letter = memo(({ letter }: { letter?: string }) => (
     </Text>
 ));
 
-export const LetterRail = ({ items, onJump, ref }: LetterRailProps) => {
+export const LetterRail = memo(({ items, onJump, ref }: LetterRailProps) => {
     const styles = useStyles();
     const initials = initialsOf(items);
     const [position, setPosition] = useState(0);
@@ -79,7 +79,7 @@ export const LetterRail = ({ items, onJump, ref }: LetterRailProps) => {
             </Adjustable>
         </View>
     );
-};
+});
 
 const useStyles = themed(colors => ({
     rail: { position: 'absolute', zIndex: 1, top: FOLD + space.xxs, right: 0, bottom: space.xxs },

@@ -6,7 +6,9 @@ import Animated, {
     useSharedValue,
     withSequence,
     withTiming,
+    type SharedValue,
 } from 'react-native-reanimated';
+import { afterPaint } from '../../services/core/frame.service';
 import { useSelectedCount } from '../../store/selections.store';
 import { useSetting } from '../../store/settings.store';
 import { commonStrings } from '../../strings/common.strings';
@@ -20,21 +22,30 @@ import { Springy } from '../shared/Springy';
 // Large text on a small screen leaves room for the words alone.
 const NARROWEST_WITH_ARROW = 130;
 
-const PulsingCount = () => {
+const Count = ({ scale }: { scale: SharedValue<number> }) => {
     const count = useSelectedCount(useSetting('activeStoreId'));
     const shown = useRef(count);
-    const scale = useSharedValue(1);
-    const pulse = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
     useEffect(() => {
         if (shown.current === count) return;
         shown.current = count;
-        scale.set(withSequence(withTiming(1.2, motion.beat), withTiming(1, motion.beat)));
+        // Starting an animation is slow enough to hold up the tick that caused it.
+        return afterPaint(() =>
+            scale.set(withSequence(withTiming(1.2, motion.beat), withTiming(1, motion.beat))),
+        );
     }, [count, scale]);
     return (
+        <AppText size="caption" color="white" inBar>
+            {commonStrings.items(count)}
+        </AppText>
+    );
+};
+
+const PulsingCount = () => {
+    const scale = useSharedValue(1);
+    const pulse = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+    return (
         <Animated.View style={pulse}>
-            <AppText size="caption" color="white" inBar>
-                {commonStrings.items(count)}
-            </AppText>
+            <Count scale={scale} />
         </Animated.View>
     );
 };

@@ -2,7 +2,7 @@ import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
 import Signpost from 'lucide-react-native/icons/signpost';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Place } from '../../domain/places';
 import { search } from '../../domain/search';
@@ -10,7 +10,7 @@ import { closing } from '../../store/overlay.store';
 import { placeStrings } from '../../strings/place.strings';
 import { space } from '../../theme/spacing';
 import { AppText } from './AppText';
-import { LongList, type LongListRef } from './LongList';
+import { LongList } from './LongList';
 import { MenuRow } from './MenuRow';
 import { SearchBox } from './SearchBox';
 import { Sheet } from './Sheet';
@@ -33,22 +33,19 @@ interface PlaceSheetProps {
 /** Asks for a place in the walking order. */
 export const PlaceSheet = ({ title, places, onChoose }: PlaceSheetProps) => {
     const [query, setQuery] = useState('');
-    const list = useRef<LongListRef<Place>>(null);
+    const { matches } = search(places, query);
     return (
         <Sheet title={title} tall>
             <SearchBox
                 label={placeStrings.search}
                 placeholder={placeStrings.search}
                 value={query}
-                onChangeText={text => {
-                    setQuery(text);
-                    list.current?.scrollToTop();
-                }}
+                onChangeText={setQuery}
             />
             <View style={styles.list}>
                 <LongList
-                    ref={list}
-                    data={search(places, query).matches}
+                    query={query}
+                    data={matches}
                     renderItem={({ item: place }) => (
                         <MenuRow
                             icon={ICONS[place.kind]}
@@ -59,10 +56,12 @@ export const PlaceSheet = ({ title, places, onChoose }: PlaceSheetProps) => {
                             trailing={false}
                         />
                     )}
-                    ListEmptyComponent={
-                        <AppText size="label" color="muted" style={styles.empty}>
-                            {placeStrings.nothingFound}
-                        </AppText>
+                    ListHeaderComponent={
+                        matches.length > 0 ? null : (
+                            <AppText size="label" color="muted" style={styles.empty}>
+                                {placeStrings.nothingFound}
+                            </AppText>
+                        )
                     }
                 />
             </View>

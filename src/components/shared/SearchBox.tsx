@@ -1,6 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import type { Ref } from 'react';
+import { memo, type Ref } from 'react';
 import { View, type TextInput } from 'react-native';
 import { commonStrings } from '../../strings/common.strings';
 import { radius, size, space } from '../../theme/spacing';
@@ -19,8 +19,33 @@ interface SearchBoxProps {
     ref?: Ref<TextInput>;
 }
 
+interface AdornmentsProps extends Pick<SearchBoxProps, 'onChangeText'> {
+    isFilled: boolean;
+}
+
+const Adornments = memo(({ isFilled, onChangeText }: AdornmentsProps) => {
+    const styles = useStyles();
+    return (
+        <>
+            <View style={styles.lens}>
+                <Glyph icon={Search} size={20} color="muted" />
+            </View>
+            {isFilled && (
+                <View style={styles.clear}>
+                    <IconButton
+                        icon={X}
+                        label={commonStrings.clearText}
+                        onPress={() => onChangeText('')}
+                    />
+                </View>
+            )}
+        </>
+    );
+});
+
 export const SearchBox = ({ onHeader, ...field }: SearchBoxProps) => {
     const styles = useStyles();
+    const isFilled = field.value !== '';
     return (
         <View style={styles.box}>
             <Input
@@ -29,24 +54,9 @@ export const SearchBox = ({ onHeader, ...field }: SearchBoxProps) => {
                 autoCorrect={false}
                 returnKeyType="search"
                 maxFontSizeMultiplier={BAR_TEXT_SCALE}
-                style={[
-                    styles.input,
-                    field.value !== '' && styles.filled,
-                    onHeader && styles.onHeader,
-                ]}
+                style={[styles.input, isFilled && styles.filled, onHeader && styles.onHeader]}
             />
-            <View style={styles.lens}>
-                <Glyph icon={Search} size={20} color="muted" />
-            </View>
-            {field.value !== '' && (
-                <View style={styles.clear}>
-                    <IconButton
-                        icon={X}
-                        label={commonStrings.clearText}
-                        onPress={() => field.onChangeText('')}
-                    />
-                </View>
-            )}
+            <Adornments isFilled={isFilled} onChangeText={field.onChangeText} />
         </View>
     );
 };

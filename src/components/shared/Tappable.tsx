@@ -33,6 +33,7 @@ export const Tappable = ({
         {...(role === 'button'
             ? { 'aria-pressed': on, accessibilityState: { selected: on } }
             : { 'aria-checked': on, ...inputService.onKeys({ ' ': onPress }) })}
+        {...(on !== undefined && inputService.onLift(onPress))}
         role={role}
         aria-label={label}
         onPress={() => onPress()}

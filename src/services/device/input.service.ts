@@ -4,6 +4,7 @@ import type { InputService } from '../../types/platform';
 export const inputService: InputService = {
     dragSurface: {},
     onKeys: () => ({}),
+    onLift: () => ({}),
     tabsInVisibleOrder: {},
     outOfReach: isOut => ({ 'aria-hidden': isOut, collapsable: false }),
     selectText: (field, length) => {

@@ -1,6 +1,7 @@
-import type { KeyboardEvent as ReactKeyboardEvent } from 'react';
+import type { KeyboardEvent as ReactKeyboardEvent, SyntheticEvent } from 'react';
 import type { InputService } from '../../types/platform';
 import { listenTo } from '../core/windowEvents.web';
+import { endsPlainTap } from './plainTap.web';
 
 const tabInVisibleOrder = (event: ReactKeyboardEvent<HTMLElement>) => {
     if (event.key !== 'Tab') return;
@@ -26,6 +27,15 @@ export const inputService: InputService = {
             if (!handler) return;
             event.preventDefault();
             handler();
+        },
+    }),
+    onLift: press => ({
+        onPressOut: (event: SyntheticEvent | KeyboardEvent) => {
+            const isLift = 'nativeEvent' in event && event.nativeEvent.type === 'touchend';
+            if (!isLift || !endsPlainTap()) return;
+            // This also spares the hover, focus and click that the browser would make of the touch.
+            event.preventDefault();
+            press();
         },
     }),
     tabsInVisibleOrder: { onKeyDownCapture: tabInVisibleOrder },
