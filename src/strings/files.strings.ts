@@ -35,6 +35,11 @@ const notes: Record<ImportNoteKind, (count: number) => string> = {
         `A store holds ${figure(MAX_ITEMS)} items, so ${were(count, 'item')} left out`,
     cut: count => `${were(count, 'line')} cut to ${MAX_LINE_LENGTH} characters`,
     emptyAisles: count => `${were(count, 'empty aisle')} left out`,
+    fences: count =>
+        `${counted(count, 'line of backticks was', 'lines of backticks were')} dropped`,
+    joined: count => `${were(count, 'row')} joined across a line break inside quotes`,
+    unquoted: count => `Quotes were removed from ${counted(count, 'line')}`,
+    notUnwrapped: count => `Quotes or backticks were kept on ${counted(count, 'line')}`,
     columnsDropped: count =>
         `${linesHave(count)} tab-separated columns. All but the first were left out`,
     columnsKept: count => `${linesHave(count)} tab-separated columns`,
@@ -57,6 +62,7 @@ const notes: Record<ImportNoteKind, (count: number) => string> = {
 };
 
 const choice: Record<keyof ImportChoices, string> = {
+    unwrap: 'Remove quotes and backticks',
     tidy: 'Tidy bullets and headings',
     split: 'Split into separate items',
     firstColumn: 'Take the first column only',

@@ -30,6 +30,7 @@ export interface FileService {
 }
 
 export interface ImportChoices {
+    unwrap: boolean;
     tidy: boolean;
     split: boolean;
     firstColumn: boolean;
@@ -39,6 +40,10 @@ export type ImportNoteKind =
     | 'overLimit'
     | 'cut'
     | 'emptyAisles'
+    | 'fences'
+    | 'joined'
+    | 'unquoted'
+    | 'notUnwrapped'
     | 'columnsDropped'
     | 'columnsKept'
     | 'outsideTable'

@@ -8,7 +8,7 @@ const PIECES = [
     ...['milk', 'Tea', '7 Up', '1.5%', 'ß', 'İ', 'ı', '茶', 'a'.repeat(57), AS_WRITTEN],
     ...['#', '## ', '#2', '- ', '-', '[x] ', '2. ', '---', '**', ':', ': ', ', ', ';', '\t', '"'],
     ...[' ', '\xA0', '\u3000', '\uFEFF', '\u200B', '\u200D', '\uFE0F', '\0', '\r', '\uD83E'],
-    ...['e\u0301', '\u0323', '👩🏽‍🌾', '🇵🇹'],
+    ...['e\u0301', '\u0323', '👩🏽‍🌾', '🇵🇹', '```'],
 ];
 const piece = fc.oneof(
     { weight: 9, arbitrary: fc.constantFrom(...PIECES) },
@@ -20,13 +20,13 @@ const line = fc.string({ unit: piece, maxLength: 7 });
 const anyText = fc
     .tuple(
         fc.array(line, { maxLength: 6 }),
-        fc.constantFrom('', '', '- ', '1. '),
-        fc.constantFrom('', '', ':', '\t2', ', tea, jam'),
+        fc.constantFrom('', '', '- ', '1. ', '"'),
+        fc.constantFrom('', '', ':', '\t2', ', tea, jam', '"'),
     )
     .map(([lines, before, after]) => lines.map(text => before + text + after).join('\n'));
 
 const anyChoices = fc.record(
-    { tidy: fc.boolean(), split: fc.boolean(), firstColumn: fc.boolean() },
+    { unwrap: fc.boolean(), tidy: fc.boolean(), split: fc.boolean(), firstColumn: fc.boolean() },
     { requiredKeys: [] },
 );
 
@@ -97,7 +97,8 @@ describe('import', () => {
 
     test('with every switch off, it reads a text as the editor does', () => {
         holds(anyText, text => {
-            const { list } = readList(text, { tidy: false, split: false, firstColumn: false });
+            const off = { unwrap: false, tidy: false, split: false, firstColumn: false };
+            const { list } = readList(text, off);
             expect(toLines(list)).toEqual(withoutComments(parseText(text).list));
         });
     });

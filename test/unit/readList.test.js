@@ -33,6 +33,41 @@ describe('a plain file', () => {
     });
 });
 
+describe('what a spreadsheet or a chat adds', () => {
+    test.each([
+        ['milk|"salt, coarse"|"12"" pizza"|tea|jam', 'milk|salt, coarse|12" pizza|tea|jam'],
+        ['"milk"|"## Drinks"|"tea"', 'milk|## Drinks|tea'],
+        ['"oat|milk"|"tea|"|jam|figs|kale', 'oat milk|tea|jam|figs|kale'],
+        ['1. milk|"2. salt, coarse"|3. tea', 'milk|salt, coarse|tea'],
+        ['"oat|milk"\t"2 litres|not|sweet"|tea\t"loose|leaf"', 'oat milk|tea'],
+        ['```|milk|tea|```', 'milk|tea'],
+        ['```text|- milk|- tea|```', 'milk|tea'],
+        ['```tsv|milk\t1|tea\t2|```', 'milk|tea'],
+        ['```|milk, eggs, tea|```', 'milk|eggs|tea'],
+    ])('comes off %j', (text, list) => expect(saved(text)).toBe(list));
+
+    test('is named, and can be kept', () => {
+        const text = '```|"oat|milk"|tea|```';
+        expect(counts(text)).toEqual({ fences: 2, joined: 1, unquoted: 1 });
+        expect(saved(text, { unwrap: false })).toBe(text);
+    });
+
+    test('quotes that no spreadsheet needed wait to be asked', () => {
+        expect(counts('milk|"Nice"|tea')).toEqual({ notUnwrapped: 1 });
+        expect(saved('milk|"Nice"|tea', { unwrap: true })).toBe('milk|Nice|tea');
+    });
+
+    test.each([
+        '"Nice" biscuits|pizza 12"',
+        '"Nice" or "Marie"',
+        'red peppers|" green|pizza 12"',
+        'milk\tDairy|eggs\t"|brie\t"',
+    ])('does not include the quotes in %j', text => {
+        expect(preview(text).offered).not.toContain('unwrap');
+        expect(saved(text, { firstColumn: false })).toBe(text);
+    });
+});
+
 describe('tidying', () => {
     const BULLETS = [
         '- ',
@@ -72,7 +107,6 @@ describe('tidying', () => {
         ['Dairy|- milk|- eggs|Drinks|- tea', '## Dairy|milk|eggs|## Drinks|tea'],
         ['**Dairy:**|- milk|-- Drinks --|- tea', '## Dairy|milk|## Drinks|tea'],
         ['Week|Dairy:|- milk|eggs|- brie|- feta', '## Week|## Dairy|milk|eggs|brie|feta'],
-        ['```text|- milk|- tea|```', 'milk|tea'],
         ['- milk|eggs|- tea', 'milk|eggs|tea'],
     ])('reads %s as %s', (text, list) => expect(saved(text)).toBe(list));
 
@@ -186,6 +220,7 @@ describe('limits', () => {
         ['a', 1],
         ['a\n', 1000],
         ['a,', 1000],
+        ['"a\n', 1000],
         ['-', 0],
         ['- ', 0],
         ['## a\n', 0],

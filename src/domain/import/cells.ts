@@ -1,6 +1,7 @@
 import { headingLine, isItem, splitLines } from '../lines';
 import { withoutMarker } from './markers';
 import { noteOn, type Offer } from './notes';
+import { QUOTED_CELL, unquote } from './wrapping';
 
 const SEPARATOR = /[\t;；؛,，、،]/;
 const STRONG_SEPARATOR = /[\t;；؛]/;
@@ -17,12 +18,6 @@ const PARTS_OF_A_LIST_AMONG_ITEMS = 6;
 const LABEL = /^([^:：\t;；,，、]{1,30})(?::\s|：)/;
 
 const NOT_A_FIGURE = /[^-\d\s.,/x$£€]/;
-
-// Spreadsheets put quotes round a cell that holds a separator or a quote.
-const unquote = (cell: string) =>
-    cell.length > 1 && cell.startsWith('"') && cell.endsWith('"')
-        ? cell.slice(1, -1).replaceAll('""', '"').trim()
-        : cell;
 
 const partsOf = (line: string) => {
     const separators = STRONG_SEPARATOR.test(line) ? AT_STRONG_SEPARATORS : AT_COMMAS;
@@ -68,10 +63,10 @@ export const offerSplit = (lines: readonly string[]): Offer | null => {
     };
 };
 
-const QUOTED_CELL = /^"(?:[^"]|""){1,200}"(?=\t)/;
+const QUOTED_START = new RegExp(`^${QUOTED_CELL}(?=\\t)`);
 
 const firstTab = (line: string) =>
-    line.indexOf('\t', line.length - withoutMarker(line).replace(QUOTED_CELL, '').length);
+    line.indexOf('\t', line.length - withoutMarker(line).replace(QUOTED_START, '').length);
 const firstCell = (line: string) => unquote(line.slice(0, firstTab(line)).trim());
 const otherCells = (line: string) => line.slice(firstTab(line)).trim();
 

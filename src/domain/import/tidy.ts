@@ -13,7 +13,6 @@ interface Row {
 
 const NOT_A_RULE = /[^-\s_=*~+.·•…‐-―−─━═ー－＝＿＊〜]/;
 const FRAMED = /^(?:[-=*_~—─]{2,}([^-=*_~—─].*?)[-=*_~—─]{2,}|\*([^\s*][^*]*)\*):?$/;
-const CODE_FENCE = /^```\w*$/;
 const COLON = /[:：]$/;
 
 /** A list's name, and its date or its first aisle. */
@@ -29,7 +28,7 @@ const toRow = (line: string): Row => {
     const kind = kindOf(line);
     if (kind !== 'item') return { line, shape: kind, tidied: line };
     const bare = withoutMarker(line);
-    if (!NOT_A_RULE.test(bare) || CODE_FENCE.test(line)) return { line, shape: 'rule', tidied: '' };
+    if (!NOT_A_RULE.test(bare)) return { line, shape: 'rule', tidied: '' };
     const framed = line.length <= MAX_LINE_LENGTH ? FRAMED.exec(line) : null;
     if (framed || COLON.test(bare)) return asTitle(line, framed?.[1] ?? framed?.[2] ?? bare);
     return { line, shape: bare === line ? 'plain' : 'marked', tidied: bare };
