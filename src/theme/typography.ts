@@ -23,5 +23,8 @@ export const textMetrics = (size: TextSize, maxScale?: number) => ({
     lineHeight: textLength(scale[size][1], maxScale),
 });
 
+/** Every letter of Noto Sans Mono is 0.6 em wide. */
+export const letterWidth = (size: TextSize) => 0.6 * scale[size][0];
+
 // With a line height, iOS sets a one-line field's text off centre.
 export const fieldText = { fontFamily: fonts.regular, fontSize: textMetrics('body').fontSize };

@@ -12,6 +12,21 @@ test('after a pick from search, the next letters start a new search', async ({ a
     await app.expectRows(['yeast']);
 });
 
+for (const [width, names] of [
+    [320, ['Default store', 'Store 2', 'Store 3', 'Store 4']],
+    [390, ['Farmers market', 'Corner shop', 'Big shop by the park', 'Bakery']],
+]) {
+    test(`all four stores show by name at ${width} points`, async ({ app, page }) => {
+        await page.setViewportSize({ width, height: 568 });
+        const stores = names.map((name, index) => [index + 1, { name, lines: ['milk'] }]);
+        await app.open({ stores: Object.fromEntries(stores) });
+        for (const name of names) {
+            await expect(app.button(name)).toHaveText(name);
+            await expect(app.button(name)).toBeInViewport({ ratio: 1 });
+        }
+    });
+}
+
 test('the letter rail jumps by tap, drag and arrow key', async ({ app, page }) => {
     await app.open();
     const rail = page.getByRole('slider', { name: 'Jump to letter' });

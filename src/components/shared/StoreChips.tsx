@@ -1,5 +1,7 @@
 import { memo, useEffect, useRef } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+import { labelsWithin } from '../../domain/labels';
 import { STORE_IDS } from '../../domain/limits';
 import { hapticsService } from '../../services/device/haptics.service';
 import { useRecords } from '../../store/records.store';
@@ -8,6 +10,7 @@ import { useSetting } from '../../store/settings.store';
 import { commonStrings } from '../../strings/common.strings';
 import { radius, space } from '../../theme/spacing';
 import { themed } from '../../theme/themed';
+import { BAR_TEXT_SCALE, letterWidth } from '../../theme/typography';
 import type { StoreId } from '../../types/records';
 import { AppText } from './AppText';
 import { Tappable } from './Tappable';
@@ -21,14 +24,20 @@ interface StoreChipsProps {
 interface StoreChipProps extends StoreChipsProps {
     id: StoreId;
     active: boolean;
+    text: string | undefined;
+    /** One of the row's names takes two lines. */
+    tall: boolean;
 }
 
-const Count = memo(({ id }: { id: StoreId }) => {
+// The row's margins, the gaps and each chip's padding.
+const AROUND_THE_NAMES = 2 * space.md - space.xxs + STORE_IDS.length * (2 * space.xs + space.xxs);
+
+const Count = memo(({ id, tall }: Pick<StoreChipProps, 'id' | 'tall'>) => {
     const styles = useStyles();
     const count = useSelectedCount(id);
     return (
         count > 0 && (
-            <View style={styles.count}>
+            <View style={[styles.count, tall && styles.highCount]}>
                 <AppText
                     aria-label={commonStrings.selected(count)}
                     role="img"
@@ -44,7 +53,7 @@ const Count = memo(({ id }: { id: StoreId }) => {
     );
 });
 
-const StoreChip = memo(({ id, active, onChoose, onHeader }: StoreChipProps) => {
+const StoreChip = memo(({ id, active, onChoose, onHeader, text, tall }: StoreChipProps) => {
     const styles = useStyles();
     const name = useRecords(state => state[`store:${id}`].name);
     const looks = onHeader
@@ -57,20 +66,25 @@ const StoreChip = memo(({ id, active, onChoose, onHeader }: StoreChipProps) => {
     };
     return (
         <Tappable label={name} on={active} onPress={choose}>
-            <View style={[styles.chip, active ? activeFill : fill]}>
+            <View style={[styles.chip, tall && styles.tallChip, active ? activeFill : fill]}>
                 <AppText size="caption" color={active ? activeInk : ink} bold centered inBar>
-                    {name}
+                    {text}
                 </AppText>
             </View>
         </Tappable>
     );
 });
 
-/** The four stores by name. Long names scroll sideways, with the active store kept in view. */
+/** The four stores by name. Long names take two lines, then scroll, with the active one in view. */
 export const StoreChips = (props: StoreChipsProps) => {
     const styles = useStyles();
     const activeId = useSetting('activeStoreId');
-    const maxWidth = useWindowDimensions().width - 2 * space.xl;
+    const { width, fontScale } = useWindowDimensions();
+    const maxWidth = width - 2 * space.xl;
+    const letter = letterWidth('caption') * Math.min(fontScale, BAR_TEXT_SCALE);
+    const names = useRecords(useShallow(state => STORE_IDS.map(id => state[`store:${id}`].name)));
+    const labels = labelsWithin((width - AROUND_THE_NAMES) / letter, names);
+    const tall = labels.some(label => label.includes('\n'));
     const scroller = useRef<ScrollView>(null);
     const starts = useRef(new Map<StoreId, number>()).current;
     const reveal = () =>
@@ -85,9 +99,9 @@ export const StoreChips = (props: StoreChipsProps) => {
             showsHorizontalScrollIndicator={false}
             keyboardShouldPersistTaps="handled"
             style={styles.scroller}
-            contentContainerStyle={styles.row}
+            contentContainerStyle={[styles.row, tall && props.onHeader && styles.underHighCounts]}
         >
-            {STORE_IDS.map(id => (
+            {STORE_IDS.map((id, index) => (
                 <View
                     key={id}
                     style={[styles.slot, { maxWidth }]}
@@ -96,8 +110,14 @@ export const StoreChips = (props: StoreChipsProps) => {
                         if (id === activeId) reveal();
                     }}
                 >
-                    <StoreChip {...props} id={id} active={id === activeId} />
-                    {props.onHeader && <Count id={id} />}
+                    <StoreChip
+                        {...props}
+                        id={id}
+                        active={id === activeId}
+                        text={labels[index]}
+                        tall={tall}
+                    />
+                    {props.onHeader && <Count id={id} tall={tall} />}
                 </View>
             ))}
         </ScrollView>
@@ -109,6 +129,7 @@ const useStyles = themed(colors => ({
     row: { flexGrow: 1, gap: space.xxs, paddingHorizontal: space.md, paddingTop: space.xxs },
     slot: { flexGrow: 1, justifyContent: 'center' },
     chip: { paddingHorizontal: space.xs, paddingVertical: 10, borderRadius: radius.chip },
+    tallChip: { minHeight: 44, justifyContent: 'center', paddingVertical: 6 },
     onBar: { backgroundColor: colors.quiet },
     activeOnBar: { backgroundColor: colors.fill },
     onHeader: { backgroundColor: colors.headerChip },
@@ -125,4 +146,6 @@ const useStyles = themed(colors => ({
         backgroundColor: colors.ink,
         pointerEvents: 'none',
     },
+    highCount: { top: -11 },
+    underHighCounts: { paddingTop: 11, paddingBottom: 2 },
 }));
