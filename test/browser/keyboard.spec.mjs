@@ -44,6 +44,30 @@ test('Tab walks a long list in A–Z order, although its rows are recycled', asy
     expect(visited).toEqual(itemOrder.sort(new Intl.Collator('en').compare).slice(0, 45));
 });
 
+test('Tab enters the list at the letter that the rail has reached', async ({ app, page }) => {
+    await app.open();
+    const rail = page.getByRole('slider', { name: 'Jump to letter' });
+    await rail.press('ArrowDown');
+    await rail.press('ArrowDown');
+    await app.settle();
+    await page.keyboard.press('Tab');
+    await expect(app.row('cabbage')).toBeFocused();
+    await app.button('Setup').press('Shift+Tab');
+    await app.settle();
+    await expect(page.locator('main :focus')).toBeInViewport();
+    expect((await app.rowsInReach())[0]).toBe('cabbage');
+});
+
+test('a held Space picks one item', async ({ app, page }) => {
+    const items = ['tea', 'jam', 'figs'];
+    await app.open({ stores: { 2: { lines: items, selected: items } }, hidePicked: true });
+    await app.press('List', 'Store order');
+    await app.row('tea').focus();
+    await page.keyboard.down('Space');
+    await page.keyboard.down('Space');
+    await app.expectRows(['jam', 'figs']);
+});
+
 test('a dialog takes focus, closes on Escape and gives focus back', async ({ app, page }) => {
     await app.openSetup(['tea']);
     await app.button('Clear store').press('Enter');

@@ -2,22 +2,7 @@ import type { KeyboardEvent as ReactKeyboardEvent, SyntheticEvent } from 'react'
 import type { InputService } from '../../types/platform';
 import { listenTo } from '../core/windowEvents.web';
 import { endsPlainTap } from './plainTap.web';
-
-const tabInVisibleOrder = (event: ReactKeyboardEvent<HTMLElement>) => {
-    if (event.key !== 'Tab') return;
-    const stops = Array.from(
-        event.currentTarget.querySelectorAll<HTMLElement>('[tabindex="0"], input'),
-    );
-    const onScreen = stops
-        .map(stop => ({ stop, box: stop.getBoundingClientRect() }))
-        .sort((a, b) => a.box.top - b.box.top || a.box.left - b.box.left);
-    const here = onScreen.findIndex(({ stop }) => stop === event.target);
-    const next = onScreen[here + (event.shiftKey ? -1 : 1)];
-    // At either end, the browser's own Tab leaves the list from its outermost stop.
-    if (!next) return stops.at(event.shiftKey ? 0 : -1)?.focus({ preventScroll: true });
-    event.preventDefault();
-    next.stop.focus();
-};
+import { enterInSight, tabInVisibleOrder } from './tabOrder.web';
 
 export const inputService: InputService = {
     dragSurface: { touchAction: 'none', userSelect: 'none', cursor: 'pointer' },
@@ -26,7 +11,8 @@ export const inputService: InputService = {
             const handler = handlers[event.key];
             if (!handler) return;
             event.preventDefault();
-            handler();
+            // A held arrow goes on moving, but a held Space is one press.
+            if (!event.repeat || event.key !== ' ') handler();
         },
     }),
     onLift: press => ({
@@ -38,7 +24,7 @@ export const inputService: InputService = {
             press();
         },
     }),
-    tabsInVisibleOrder: { onKeyDownCapture: tabInVisibleOrder },
+    tabsInVisibleOrder: { onKeyDownCapture: tabInVisibleOrder, onFocus: enterInSight },
     outOfReach: isOut => (isOut ? { inert: true, 'aria-hidden': true } : {}),
     selectText: field => {
         field.focus();
