@@ -158,6 +158,44 @@ test('a comment field comes into view as a lower one closes', async ({ app, page
     await expect(app.field(`Comment for ${lowest}`)).toBeInViewport({ ratio: 1 });
 });
 
+test.describe('with a comment open at the end of the list', () => {
+    test.beforeEach(async ({ app, page }) => {
+        await app.open({ stores: { 2: { lines: ITEMS } }, activeStoreId: 1 });
+        await page.getByRole('slider', { name: 'Jump to letter' }).press('End');
+        await app.settle();
+        await app.comment('zucchini', 'two');
+        await app.settle();
+    });
+
+    test('a search keeps every letter', async ({ app, page }) => {
+        await app.field('Search').tap();
+        await page.keyboard.type('cheese', { delay: 120 });
+        await expect(app.field('Search')).toHaveValue('cheese');
+        expect(await app.saved('drafts:1')).toMatchObject([{ draftComment: 'two' }]);
+    });
+
+    test('another store opens at its top', async ({ app }) => {
+        await app.button('Store 2').tap();
+        await app.settle();
+        expect((await app.rowsInReach())[0]).toBe(ITEMS[0]);
+    });
+});
+
+test('a scroll brings the other matches without waiting for typing to pause', async ({
+    app,
+    page,
+}) => {
+    await page.clock.install();
+    await app.open({ stores: { 2: { lines: ITEMS } } });
+    await app.row('item 0002').hover();
+    await page.clock.pauseAt(Date.now() + 60_000);
+    await app.field('Search').fill('01');
+    await page.mouse.wheel(0, 400);
+    await expect(page.getByText('item 0100')).not.toBeInViewport();
+    await page.clock.runFor(100);
+    await expect(app.row('item 0113')).toBeInViewport();
+});
+
 test('a search from far down the list starts at its first match', async ({ app, page }) => {
     await app.open({ stores: { 2: { lines: ITEMS } } });
     await app.row('item 0002').hover();
@@ -189,4 +227,22 @@ test('picked rows leave a long list in order, and come back in order', async ({ 
     }
     await app.press('Hide picked');
     await app.expectRows(items);
+});
+
+test('a pick among short aisles leaves no gap at the bottom', async ({ app, page }) => {
+    const lines = ITEMS.flatMap(name => [`## Aisle of ${name}`, name]);
+    await app.open({ stores: { 2: { lines, selected: ITEMS } }, hidePicked: true });
+    await app.press('List', 'Store order');
+    await app.tap(ITEMS[0]);
+    await app.settle();
+    const { y: footer } = await app.button('Finish trip').boundingBox();
+    const edges = await app.row(ITEMS[1]).evaluate(async row => {
+        const main = row.closest('main');
+        await row.click();
+        return [...main.querySelectorAll('[role=checkbox], h2')].map(
+            cell => cell.getBoundingClientRect().bottom,
+        );
+    });
+    expect(edges.filter(edge => edge > footer - 16 && edge < footer + 64)).not.toEqual([]);
+    await expect(page.getByText('2 of 200')).toBeVisible();
 });

@@ -21,6 +21,9 @@ const SHOW_PICKED = {
     onPress: () => changeSettings({ hidePicked: false }),
 };
 
+// Every row may have an aisle's title to itself.
+const HALF_A_TITLED_ROW = 48;
+
 const kindOf = (row: ListRow) => row.kind;
 
 export const Entries = memo(({ store }: { store: Store }) => {
@@ -40,6 +43,7 @@ export const Entries = memo(({ store }: { store: Store }) => {
         <LongList
             subject={view}
             data={rows}
+            rowHeight={HALF_A_TITLED_ROW}
             getItemType={kindOf}
             contentContainerStyle={styles.content}
             ListHeaderComponent={

@@ -1,4 +1,5 @@
 import { createContext, memo, useContext, useDeferredValue, useLayoutEffect, useRef } from 'react';
+import { usePicking } from '../../store/picking.store';
 import { useRecords } from '../../store/records.store';
 import { draftOf, selectionOf } from '../../store/selections.store';
 import { ItemRow, type ItemInStore, type ItemRowProps } from './ItemRow';
@@ -26,11 +27,14 @@ export const LiveItemRow = memo((props: LiveItemRowProps) => {
     useLayoutEffect(() => {
         named.current = { storeId, item };
     }, [storeId, item]);
+    // A row that LongList holds back has old props, and must not mount a field that takes focus.
+    const commenting = usePicking(state => props.commenting && state.commenting === item.key);
     return (
         <NameContext value={item.name}>
             <RecycledRow
                 {...props}
                 named={named}
+                commenting={commenting}
                 isNew={useDeferredValue(item) !== item}
                 comment={useRecords(state => selectionOf(state, storeId, item.key)?.comment)}
                 draft={useRecords(state => draftOf(state, storeId, item.key))}

@@ -51,6 +51,8 @@ interface LongListProps<Row> extends Pick<FlashListProps<Row>, PassedOn> {
     query?: string;
     data: readonly Row[];
     renderItem: (row: { item: Row }) => ReactElement;
+    /** The least that a screenful of rows can average. */
+    rowHeight?: number;
     ListHeaderComponent?: ReactElement | null;
     ListFooterComponent?: ReactElement | null;
     /** The index of a row that must show when it grows or the list shrinks, or -1. */
@@ -71,21 +73,33 @@ const Hold = memo(
  *
  * FlashList renders and measures several times to place new rows. So the first screenful is plain
  * views in its header. At the top, those are painted first, and FlashList's rows follow unseen.
+ * Until then it keeps its old props, so its rows and handlers must not act on those.
  */
 export const LongList = <Row,>(props: LongListProps<Row>) => {
-    const { subject = '', query = '', data, keptInView = -1, onScroll, ref, ...others } = props;
+    const {
+        subject = '',
+        query = '',
+        data,
+        rowHeight = size.bar,
+        keptInView = -1,
+        onScroll,
+        ref,
+        ...others
+    } = props;
     // Read once: a row that crossed over to FlashList as a keyboard opened would lose its focus.
     const [height] = useState(longerSide);
-    const plainRows = Math.max(1, Math.ceil((height - BARS) / size.bar));
+    const plainRows = Math.max(1, Math.ceil((height - BARS) / rowHeight));
     const [scroller] = useState(() => rowScroller<Row>(plainRows));
+    const [isScrolled, setScrolled] = useState(false);
     const isShort = data.length <= plainRows;
     const topic = `${subject} ${query}`;
     const showing = useMemo(() => ({ topic, data }), [topic, data]);
-    const painted = useAfterPaint(showing, null, query === '' ? 0 : TYPING_PAUSE_MS);
-    const isNew = painted?.topic !== topic || (painted.data !== data && scroller.isAtTop());
+    const painted = useAfterPaint(showing, null, query === '' || isScrolled ? 0 : TYPING_PAUSE_MS);
+    const isNew = painted?.topic !== topic || (painted.data !== data && !isScrolled);
     const rest = useMemo(() => (isNew ? [] : data.slice(plainRows)), [isNew, data, plainRows]);
 
     useImperativeHandle(ref, () => scroller, [scroller]);
+    useLayoutEffect(() => scroller.keep(keptInView), [keptInView, scroller]);
     useLayoutEffect(() => {
         if (!scroller.isAtTop()) scroller.scrollToRow(0);
     }, [topic, scroller]);
@@ -118,10 +132,11 @@ export const LongList = <Row,>(props: LongListProps<Row>) => {
                         drawDistance={250}
                         keyboardShouldPersistTaps="handled"
                         maintainVisibleContentPosition={NO_ANCHOR}
-                        onCommitLayoutEffect={() => scroller.keepInView(keptInView)}
+                        onCommitLayoutEffect={scroller.keepInView}
                         scrollEventThrottle={16}
                         onScroll={({ nativeEvent: { contentOffset } }) => {
                             const topRow = scroller.follow(contentOffset.y);
+                            setScrolled(!scroller.isAtTop());
                             onScroll?.(contentOffset.y, topRow);
                         }}
                     />

@@ -7,6 +7,7 @@ export const rowScroller = <Row>(plainRows: number) => {
     // The first screen's cells: the header, the plain rows and what follows them.
     const heights = Array<number>(plainRows + 2).fill(0);
     let offset = 0;
+    let kept = -1;
     let revealed = 0;
 
     const scrollTo = (to: number) => list.current?.scrollToOffset({ offset: to, animated: false });
@@ -40,10 +41,12 @@ export const rowScroller = <Row>(plainRows: number) => {
             else void list.current?.scrollToIndex({ index: index - plainRows, animated: false });
         },
 
+        keep: (index: number) => void (kept = index),
+
         /** Acts only when the row or the room for it has changed, so the shopper can scroll away. */
-        keepInView: (index: number) => {
-            if (index === -1 || !list.current) return void (revealed = 0);
-            const needed = spanOf(index).bottom - list.current.getWindowSize().height;
+        keepInView: () => {
+            if (kept === -1 || !list.current) return void (revealed = 0);
+            const needed = spanOf(kept).bottom - list.current.getWindowSize().height;
             if (needed !== revealed && needed > offset) scrollTo(needed);
             revealed = needed;
         },
