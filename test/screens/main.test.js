@@ -19,6 +19,17 @@ test('a first launch seeds the default store and three empty ones', async () => 
 });
 
 describe('the A–Z list', () => {
+    test('survives a row’s size arriving after a search has removed the row', async () => {
+        await launchWith(numberedItems(200));
+        await app.wait(50);
+        let cell = app.row(app.rows().at(-1));
+        while (cell.props.index === undefined) cell = cell.parent;
+        const { onLayout } = cell.props;
+        await app.search('177');
+        onLayout({ nativeEvent: { layout: { width: 390, height: 57 } } });
+        expect(app.rows()).toEqual(['item 0177']);
+    });
+
     test('shows `Bread` and `bread ` as one row', async () => {
         await app.launch({ activeStoreId: 2 });
         await app.press('Setup');

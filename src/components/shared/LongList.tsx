@@ -8,19 +8,13 @@ import {
     type ReactElement,
     type Ref,
 } from 'react';
-import {
-    Dimensions,
-    Platform,
-    StyleSheet,
-    View,
-    type ViewProps,
-    type ViewStyle,
-} from 'react-native';
+import { Dimensions, StyleSheet, View } from 'react-native';
 import { useAfterPaint } from '../../hooks/useAfterPaint';
 import { inputService } from '../../services/device/input.service';
 import { screenReaderService } from '../../services/device/screenReader.service';
 import { size } from '../../theme/spacing';
 import { CellsContext, FirstScreen } from './FirstScreen';
+import { ListCell } from './ListCell';
 import { rowScroller } from './rowScroller';
 
 // Left on, this would scroll a list to follow a row that a filter has moved.
@@ -60,8 +54,6 @@ interface LongListProps<Row> extends Pick<FlashListProps<Row>, PassedOn> {
     onScroll?: (offset: number, topRow: number) => void;
     ref?: Ref<LongListRef>;
 }
-
-const ListCell = (props: ViewProps) => <View {...props} style={[styles.cell, props.style]} />;
 
 const Hold = memo(
     ({ children }: { still: boolean; children: ReactElement }) => children,
@@ -148,6 +140,4 @@ export const LongList = <Row,>(props: LongListProps<Row>) => {
 
 const styles = StyleSheet.create({
     list: { flex: 1 },
-    // A browser then moves a row without painting it again.
-    cell: Platform.OS === 'web' ? ({ contain: 'content' } as ViewStyle) : {},
 });
