@@ -20,26 +20,27 @@ export const unquote = (cell: string) =>
 const isFence = (line: string) => CODE_FENCE.test(line);
 const isQuoted = (line: string) => QUOTED_LINE.test(line);
 
-/** The lines without code fences, and with each spreadsheet row on one line. */
-export const wholeRows = (lines: readonly string[]) =>
-    lines
+/** The lines without code fences and with each spreadsheet row whole: the same array if they were. */
+export const wholeRows = (lines: readonly string[]) => {
+    const rows = lines
         .filter(line => !isFence(line))
         .join('\n')
         .replace(CELL_IN_TEXT, cell => cell.replaceAll('\n', ' '))
         .split('\n')
         .filter(row => row !== '');
+    return rows.length < lines.length ? rows : lines;
+};
 
-/** Takes off what a spreadsheet or a chat put round the writer's own text. */
-export const offerUnwrap = (lines: readonly string[]): Offer | null => {
-    const rows = wholeRows(lines);
+/** Takes off what a spreadsheet or a chat put round the writer's own text, given its `wholeRows`. */
+export const offerUnwrap = (lines: readonly string[], rows: readonly string[]): Offer | null => {
     const quoted = rows.filter(isQuoted);
-    if (rows.length === lines.length && quoted.length === 0) return null;
+    if (rows === lines && quoted.length === 0) return null;
     const written = new Set(lines);
     const joined = rows.filter(row => !written.has(row));
     const fences = lines.filter(isFence);
     return {
         startsOn:
-            rows.length < lines.length ||
+            rows !== lines ||
             quoted.some(row => NEEDS_QUOTES.test(unquote(row))) ||
             2 * quoted.length > rows.filter(isItem).length,
         notesIfDeclined: noteOn('notUnwrapped', [...fences, ...new Set([...joined, ...quoted])]),
