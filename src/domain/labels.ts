@@ -9,12 +9,12 @@ const onTwoLines = (name: string) =>
 
 /** Names for a row with `room` for so many letters. As few as possible take a second line. */
 export const labelsWithin = (room: number, names: readonly string[]): readonly string[] => {
-    const width = names.reduce((sum, name) => sum + widthOf(name), 0);
+    if (names.reduce((sum, name) => sum + widthOf(name), 0) <= room) return names;
     const gains = names.map(name =>
         name.includes('\n') ? 0 : widthOf(name) - widthOf(onTwoLines(name)),
     );
     const best = gains.indexOf(Math.max(...gains));
-    if (width <= room || gains[best] === 0) return names;
+    if (gains[best] === 0) return names;
     return labelsWithin(
         room,
         names.map((name, index) => (index === best ? onTwoLines(name) : name)),

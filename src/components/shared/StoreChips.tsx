@@ -24,7 +24,9 @@ interface StoreChipsProps {
 interface StoreChipProps extends StoreChipsProps {
     id: StoreId;
     active: boolean;
-    text: string | undefined;
+    name?: string;
+    /** The name as it is drawn. */
+    text?: string;
     /** One of the row's names takes two lines. */
     tall: boolean;
 }
@@ -53,9 +55,9 @@ const Count = memo(({ id, tall }: Pick<StoreChipProps, 'id' | 'tall'>) => {
     );
 });
 
-const StoreChip = memo(({ id, active, onChoose, onHeader, text, tall }: StoreChipProps) => {
+const StoreChip = memo((props: StoreChipProps) => {
     const styles = useStyles();
-    const name = useRecords(state => state[`store:${id}`].name);
+    const { id, active, onChoose, onHeader, name = '', text, tall } = props;
     const looks = onHeader
         ? ([styles.onHeader, 'white', styles.activeOnHeader, 'accentOnWhite'] as const)
         : ([styles.onBar, 'text', styles.activeOnBar, 'white'] as const);
@@ -114,6 +116,7 @@ export const StoreChips = (props: StoreChipsProps) => {
                         {...props}
                         id={id}
                         active={id === activeId}
+                        name={names[index]}
                         text={labels[index]}
                         tall={tall}
                     />
